@@ -1,0 +1,79 @@
+const reactNative = require('@react-native/eslint-config/flat');
+const typescript = require('typescript-eslint');
+
+const PHONE_CODE = ['App.tsx', 'src/**/*.{ts,tsx}', 'core/src/**/*.ts'];
+const TESTS = ['**/__tests__/**', '**/test/**', 'e2e/**', 'bench/**'];
+
+const forbid = (files, ...rules) => ({
+  files,
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: rules.map(([regex, message]) => ({ regex, message })) },
+    ],
+  },
+});
+const coreByName = ['/core/src|^@truck-nav/core/', 'Import core as @truck-nav/core.'];
+const notBackend = ['/backend/', 'The app reaches the backend over HTTP only.'];
+const notFeatures = ['/features/', 'Imports point one way: features, store, shared, core.'];
+const otherFeatures = 'truck|map|hazards|routing|guidance|docks|favourites|sync|settings|widget';
+const byIndex = depth => [
+  `^(\\.\\./){${depth}}(${otherFeatures})/|/features/[^/]+/`,
+  'Use another feature through its index.ts.',
+];
+
+module.exports = [
+  { ignores: ['**/dist', '**/build', 'android', 'ios', 'data', '.demo', 'test-results'] },
+  // The preset's Flow plugin does not load in ESLint 9, and nothing here uses Flow.
+  ...reactNative.filter(config => !config.plugins?.['ft-flow']),
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    languageOptions: { parser: typescript.parser },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      'no-bitwise': 'off',
+      'no-void': 'off',
+    },
+  },
+  {
+    files: ['test/**/*.js', '*.js'],
+    languageOptions: { globals: { jest: 'readonly', __dirname: 'readonly' } },
+  },
+  {
+    files: PHONE_CODE,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map(property => ({ property, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
+  forbid(
+    ['core/src/**'],
+    ['^(react|node:|zustand)|/(src|backend)/', 'core has no React, Node or app code.'],
+  ),
+  forbid(['backend/src/**'], coreByName, ['^react|\\.\\./src/', 'The backend imports only core.']),
+  {
+    ...forbid(
+      ['backend/src/**'],
+      coreByName,
+      ['^react|\\.\\./src/', 'The backend imports only core.'],
+      ['^better-sqlite3', 'Only db/ holds SQL.'],
+      ['^@valhallajs', 'Only engine/ talks to Valhalla.'],
+    ),
+    ignores: ['backend/src/{db,engine}/**'],
+  },
+  forbid(['src/{shared,i18n}/**'], coreByName, notBackend, notFeatures, [
+    '/store/',
+    notFeatures[1],
+  ]),
+  forbid(['src/store/**'], coreByName, notBackend, notFeatures),
+  forbid(['App.tsx', 'src/app/**', 'src/features/*/*'], coreByName, notBackend, byIndex(1)),
+  forbid(['src/features/*/*/**'], coreByName, notBackend, byIndex(2)),
+];

@@ -1,0 +1,68 @@
+import { existsSync, mkdirSync, readdirSync, statSync, utimesSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { dependencies } from '../backend/package.json';
+
+interface Target {
+  sources: string[];
+  build(): Promise<unknown>;
+}
+
+const TARGETS: Record<string, Target> = {
+  backend: {
+    sources: ['backend/src', 'core/src', 'assets', 'scripts', 'package-lock.json'],
+    async build() {
+      const { build } = await import('esbuild');
+      await build({
+        entryPoints: ['backend/src/cli.ts'],
+        outdir: 'backend/dist',
+        bundle: true,
+        platform: 'node',
+        target: 'node20',
+        external: Object.keys(dependencies),
+        logLevel: 'warning',
+      });
+    },
+  },
+  web: {
+    sources: [
+      'App.tsx',
+      'src',
+      'web',
+      'core/src',
+      'assets',
+      'vite.config.mts',
+      'package-lock.json',
+    ],
+    async build() {
+      const { build } = await import('vite');
+      console.error('Building the browser app…');
+      await build({ logLevel: 'warn' });
+    },
+  },
+};
+
+function lastChangeMs(path: string): number {
+  const stats = statSync(path);
+  const inside = stats.isDirectory()
+    ? readdirSync(path).map(name => lastChangeMs(join(path, name)))
+    : [];
+  return Math.max(stats.mtimeMs, ...inside);
+}
+
+/** Builds each named target whose sources have changed since it was last built. */
+export async function buildTargets(names: string[]): Promise<void> {
+  for (const name of names) {
+    const { sources, build } = TARGETS[name];
+    const stamp = `backend/dist/.${name}-built`;
+    if (
+      existsSync(stamp) &&
+      sources.every(source => lastChangeMs(source) < statSync(stamp).mtimeMs)
+    )
+      continue;
+    const began = new Date();
+    await build();
+    mkdirSync('backend/dist', { recursive: true });
+    writeFileSync(stamp, '');
+    utimesSync(stamp, began, began);
+  }
+}

@@ -1,0 +1,4 @@
+jest.mock('react-native-config', () => ({
+  API_URL: 'http://127.0.0.1:1',
+  MAPBOX_TOKEN: 'test-token',
+}));

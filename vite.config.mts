@@ -1,0 +1,60 @@
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin } from 'vite';
+
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.json',
+];
+const ANIMATION_LIBRARY =
+  /(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\/.*\.js$/;
+const API_PATHS = '^/(hazards|docks|route|geocode|health|map/)';
+
+// Without this pass, animated styles that have no dependency array silently never update.
+const worklets = (): Plugin => ({
+  name: 'worklets',
+  async transform(code, id) {
+    const [filename] = id.split('?');
+    if (!ANIMATION_LIBRARY.test(filename) || filename.includes('/.vite/')) return;
+    if (!/worklet|useAnimated|useDerivedValue|Gesture\./.test(code)) return;
+    const result = await transformAsync(code, {
+      filename,
+      babelrc: false,
+      configFile: false,
+      parserOpts: { plugins: ['jsx'] },
+      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+    });
+    return { code: result?.code ?? code, map: null };
+  },
+});
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  cacheDir: '../build/vite',
+  plugins: [worklets(), react()],
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode !== 'production'),
+    'process.env': '{}',
+  },
+  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [worklets()] } },
+  build: {
+    outDir: '../backend/dist/web',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 5000,
+  },
+  server: {
+    host: '127.0.0.1',
+    proxy: { [API_PATHS]: process.env.API_URL ?? 'http://127.0.0.1:8080' },
+  },
+}));
