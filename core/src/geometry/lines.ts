@@ -1,0 +1,54 @@
+import { decode, encode } from '@googlemaps/polyline-codec';
+import type { LatLng } from '../model';
+import { METRES_PER_DEGREE, distanceM, metresPerDegreeLng } from './points';
+
+const POLYLINE_DECIMALS = 6;
+
+export function encodeLine(line: LatLng[]): string {
+  return encode(line, POLYLINE_DECIMALS);
+}
+
+export function decodeLine(encoded: string): LatLng[] {
+  return decode(encoded, POLYLINE_DECIMALS).map(([lat, lng]) => ({ lat, lng }));
+}
+
+export interface SegmentProjection {
+  /** How far along the segment its nearest point is, from 0 to 1. */
+  share: number;
+  offM: number;
+}
+
+export function projectOnSegment(point: LatLng, a: LatLng, b: LatLng): SegmentProjection {
+  const scale = metresPerDegreeLng(point.lat);
+  const startX = (a.lng - point.lng) * scale;
+  const startY = (a.lat - point.lat) * METRES_PER_DEGREE;
+  const runX = (b.lng - a.lng) * scale;
+  const runY = (b.lat - a.lat) * METRES_PER_DEGREE;
+  const exact = -(startX * runX + startY * runY) / (runX * runX + runY * runY || 1);
+  const share = exact > 1 ? 1 : exact > 0 ? exact : 0;
+  const x = startX + share * runX;
+  const y = startY + share * runY;
+  return { share, offM: Math.sqrt(x * x + y * y) };
+}
+
+export interface LineProjection extends SegmentProjection {
+  /** The index of the nearest segment's first point. */
+  index: number;
+}
+
+/** The nearest place on a line of two or more points. */
+export function projectOnLine(point: LatLng, line: readonly LatLng[]): LineProjection {
+  let nearest = { index: 0, share: 0, offM: Infinity };
+  for (let index = 0; index < line.length - 1; index++) {
+    const projection = projectOnSegment(point, line[index], line[index + 1]);
+    if (projection.offM < nearest.offM) nearest = { index, ...projection };
+  }
+  return nearest;
+}
+
+/** The distance from the start of the line to each of its points. */
+export function distancesAlong(line: readonly LatLng[]): Float64Array {
+  const alongM = new Float64Array(line.length);
+  for (let i = 1; i < line.length; i++) alongM[i] = alongM[i - 1] + distanceM(line[i - 1], line[i]);
+  return alongM;
+}

@@ -1,0 +1,2 @@
+export * from './localTime';
+export * from './weeklyHours';

@@ -1,0 +1,26 @@
+import moment from 'moment-timezone';
+import type { Timezone } from '../model';
+
+export const MS_PER_MINUTE = 60_000;
+export const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+
+// 1 January 1970 was a Thursday.
+const EPOCH_MINUTE_OF_WEEK = 4 * MINUTES_PER_DAY;
+
+// Thousands of rows are judged at one instant, so each zone keeps its last answer.
+const lastAnswers = new Map<Timezone, { atMs: number; minute: number }>();
+
+export function localMoment(zone: Timezone, atMs: number): moment.Moment {
+  return moment.tz(atMs, zone);
+}
+
+/** Minutes since Sunday midnight on the zone's wall clock. */
+export function minuteOfWeek(zone: Timezone, atMs: number): number {
+  const last = lastAnswers.get(zone);
+  if (last?.atMs === atMs) return last.minute;
+  const wallMinutes = Math.floor(atMs / MS_PER_MINUTE) + localMoment(zone, atMs).utcOffset();
+  const minute = (wallMinutes + EPOCH_MINUTE_OF_WEEK) % MINUTES_PER_WEEK;
+  lastAnswers.set(zone, { atMs, minute });
+  return minute;
+}

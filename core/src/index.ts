@@ -1,0 +1,5 @@
+export * from './geometry';
+export * from './hazards';
+export * from './hours';
+export * from './model';
+export * from './random';

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { hazardSchema } from './hazard';
+import { instantSchema, latLngSchema, timezoneSchema } from './place';
+import { dimensionsSchema } from './truck';
+
+export const MAX_AVOIDED_HAZARDS = 200;
+export const MAX_LABEL_LENGTH = 300;
+
+export const routeRequestSchema = z.object({
+  origin: latLngSchema.extend({ headingDeg: z.number().min(0).max(360).optional() }),
+  destination: latLngSchema.extend({ label: z.string().max(MAX_LABEL_LENGTH).optional() }),
+  ...dimensionsSchema.shape,
+  avoidHazardIds: z.array(z.string().max(200)).max(MAX_AVOIDED_HAZARDS).optional(),
+  departAt: instantSchema.optional().describe('Defaults to now'),
+  alternatives: z.int().min(0).max(2).optional(),
+  explain: z.boolean().optional(),
+});
+export type RouteRequest = z.infer<typeof routeRequestSchema>;
+
+export const MANEUVERS = [
+  'depart',
+  'straight',
+  'slight_left',
+  'left',
+  'sharp_left',
+  'slight_right',
+  'right',
+  'sharp_right',
+  'uturn',
+  'keep_left',
+  'keep_right',
+  'exit_left',
+  'exit_right',
+  'merge',
+  'roundabout',
+  'roundabout_exit',
+  'ferry',
+  'arrive',
+] as const;
+export type Maneuver = (typeof MANEUVERS)[number];
+
+const laneSchema = z.object({
+  arrows: z.array(z.enum(MANEUVERS)),
+  use: z
+    .enum(MANEUVERS)
+    .optional()
+    .describe('The arrow to follow, where this lane leads the right way'),
+});
+export type Lane = z.infer<typeof laneSchema>;
+
+const instructionSchema = z.object({
+  text: z.string(),
+  maneuver: z.enum(MANEUVERS),
+  distanceM: z.number().describe('From this manoeuvre to the next'),
+  durationS: z.number(),
+  pointIndex: z.int().min(0).describe('Where on the polyline the manoeuvre is'),
+  spoken: z.string().optional().describe('The text as it should be said'),
+  road: z.string().optional(),
+  sign: z.string().optional(),
+  exitNumber: z.string().optional(),
+  roundaboutExit: z.int().optional(),
+  lanes: z.array(laneSchema).optional().describe('From left to right'),
+});
+export type Instruction = z.infer<typeof instructionSchema>;
+
+const routeHazardSchema = hazardSchema.extend({
+  alongM: z.number().describe('From the start of the route to where the truck meets it'),
+  turnOffM: z
+    .number()
+    .optional()
+    .describe('From the start to the last turn-off before it, if it is blocked'),
+});
+export type RouteHazard = z.infer<typeof routeHazardSchema>;
+
+const singleRouteSchema = z.object({
+  id: z.string(),
+  origin: latLngSchema,
+  destination: latLngSchema.extend({ label: z.string(), timezone: timezoneSchema.optional() }),
+  polyline: z.array(latLngSchema).min(2),
+  distanceM: z.number(),
+  durationS: z.number(),
+  instructions: z.array(instructionSchema),
+  hazardIdsOnRoute: z.array(z.string()).describe('Every hazard that the truck meets, in order'),
+  blockedHazardIds: z.array(z.string()).describe('Empty unless there is no other way'),
+  hazards: z.array(routeHazardSchema),
+  nearbyHazardIds: z
+    .array(z.string())
+    .describe('Within 25 m of the line, but on another road or direction'),
+  avoided: z
+    .object({
+      hazards: z.array(hazardSchema),
+      extraDistanceM: z.number(),
+      extraDurationS: z.number(),
+    })
+    .optional()
+    .describe('With explain: what blocks the direct way, and the cost of going round'),
+  via: z.string().optional().describe('The road that most of the route follows'),
+  hasToll: z.boolean().optional(),
+  hasFerry: z.boolean().optional(),
+  hasUnsealed: z.boolean().optional(),
+  departAt: instantSchema,
+  createdAt: instantSchema,
+});
+
+export const routeSchema = singleRouteSchema.extend({
+  alternatives: z.array(singleRouteSchema).optional(),
+});
+export type Route = z.infer<typeof routeSchema>;
