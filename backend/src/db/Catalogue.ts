@@ -1,0 +1,119 @@
+import type { Bounds, Dock, Hazard } from '@truck-nav/core';
+import Database from 'better-sqlite3';
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { InputError } from '../errors';
+import type { Sqlite } from './sqlite';
+import { SyncTable } from './SyncTable';
+
+const FORMAT = 1;
+const FILE_NAME = 'catalogue.sqlite';
+
+export interface MapInfo {
+  id: string;
+  bounds: Bounds;
+  demo: boolean;
+}
+
+export interface Revision {
+  token: string;
+  at: string;
+}
+
+/**
+ * The one file of a data directory that changes in place. Its transaction is the moment at which
+ * an import takes effect: rows and the map that they belong to change together or not at all.
+ */
+export class Catalogue {
+  readonly hazards: SyncTable<Hazard>;
+  readonly docks: SyncTable<Dock>;
+
+  private constructor(readonly db: Sqlite) {
+    this.hazards = new SyncTable(db, 'hazards');
+    this.docks = new SyncTable(db, 'docks');
+  }
+
+  static open(dataDir: string, { create = false } = {}): Catalogue {
+    const path = join(dataDir, FILE_NAME);
+    if (create) mkdirSync(dataDir, { recursive: true });
+    else if (!existsSync(path))
+      throw new InputError(`${dataDir} holds no data: run "import osm" first`);
+
+    const db = new Database(path, { timeout: 60_000 });
+    const format = () => db.pragma('user_version', { simple: true });
+    if (format() === 0) {
+      db.pragma('journal_mode = WAL');
+      db.transaction(() => format() === 0 && createTables(db)).immediate();
+    }
+    if (format() !== FORMAT)
+      throw new InputError(`${dataDir} was written by a newer release: upgrade truck-nav`);
+    return new Catalogue(db);
+  }
+
+  /** Runs an import's writes as one revision. If `write` throws, nothing changes. */
+  commit<Result>(write: () => Result): Result {
+    const changes = this.db.prepare('SELECT total_changes()').pluck();
+    return this.db
+      .transaction(() => {
+        const before = changes.get();
+        const result = write();
+        if (changes.get() !== before) {
+          this.db
+            .prepare("INSERT INTO revisions SELECT ?, value, ? FROM meta WHERE key = 'seq'")
+            .run(newId(), new Date().toISOString());
+        }
+        return result;
+      })
+      .immediate();
+  }
+
+  /** Runs reads that all see one revision. */
+  read<Result>(read: () => Result): Result {
+    return this.db.transaction(read)();
+  }
+
+  get id(): string {
+    return this.meta('id') ?? '';
+  }
+
+  get revision(): Revision {
+    return this.db
+      .prepare('SELECT token, at FROM revisions ORDER BY rowid DESC LIMIT 1')
+      .get() as Revision;
+  }
+
+  get map(): MapInfo | undefined {
+    const json = this.meta('map');
+    return json ? (JSON.parse(json) as MapInfo) : undefined;
+  }
+
+  setMap(map: MapInfo): void {
+    this.db.prepare("REPLACE INTO meta VALUES ('map', ?)").run(JSON.stringify(map));
+  }
+
+  close(): void {
+    this.db.close();
+  }
+
+  private meta(key: string): string | undefined {
+    return this.db
+      .prepare<[string], string>('SELECT value FROM meta WHERE key = ?')
+      .pluck()
+      .get(key);
+  }
+}
+
+export const newId = (): string => randomBytes(8).toString('hex');
+
+function createTables(db: Sqlite): void {
+  db.exec(`
+    CREATE TABLE meta (key TEXT PRIMARY KEY, value);
+    CREATE TABLE revisions (token TEXT PRIMARY KEY, last_seq INTEGER NOT NULL, at TEXT NOT NULL);
+    ${SyncTable.schema('hazards')}
+    ${SyncTable.schema('docks')}
+    PRAGMA user_version = ${FORMAT};
+  `);
+  db.prepare("INSERT INTO meta VALUES ('id', ?), ('seq', 0)").run(newId());
+  db.prepare('INSERT INTO revisions VALUES (?, 0, ?)').run(newId(), new Date().toISOString());
+}

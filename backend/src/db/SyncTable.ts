@@ -1,0 +1,123 @@
+import { isDeepStrictEqual } from 'node:util';
+import { InputError } from '../errors';
+import type { Sqlite } from './sqlite';
+
+const PAGE_ROWS = 1000;
+
+type TableName = 'hazards' | 'docks';
+
+interface Row {
+  id: string;
+  active: boolean;
+  updatedAt: string;
+}
+
+/** A row as an import makes it. Without `updatedAt`, it is dated when it first differs. */
+export type Draft<Full extends Row> = Omit<Full, 'active' | 'updatedAt'> & { updatedAt?: string };
+
+export interface Changes {
+  added: string[];
+  changed: string[];
+  withdrawn: string[];
+  unchanged: number;
+}
+
+/** Rows that phones copy. Each write takes the next number of a sequence, which cursors follow. */
+export class SyncTable<Full extends Row> {
+  constructor(
+    private readonly db: Sqlite,
+    private readonly name: TableName,
+  ) {}
+
+  static schema(name: TableName): string {
+    return `
+      CREATE TABLE ${name} (
+        seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, owner TEXT NOT NULL,
+        active INTEGER NOT NULL, json TEXT NOT NULL
+      );
+      CREATE INDEX ${name}_by_owner ON ${name} (owner, active);`;
+  }
+
+  count(): number {
+    return this.db
+      .prepare(`SELECT count(*) FROM ${this.name} WHERE active`)
+      .pluck()
+      .get() as number;
+  }
+
+  owners(): string[] {
+    return this.db.prepare<[], string>(`SELECT DISTINCT owner FROM ${this.name}`).pluck().all();
+  }
+
+  /** The active rows of one owner: `osm`, or an imported file. */
+  ownedBy(owner: string): Full[] {
+    return this.db
+      .prepare<[string], string>(`SELECT json FROM ${this.name} WHERE owner = ? AND active`)
+      .pluck()
+      .all(owner)
+      .map(json => JSON.parse(json) as Full);
+  }
+
+  /** Makes these the owner's rows, writing only what differs. Call it inside `Catalogue.commit`. */
+  replace(owner: string, drafts: Iterable<Draft<Full>>): Changes {
+    const now = new Date().toISOString();
+    const left = new Map(this.ownedBy(owner).map(row => [row.id, row]));
+    const changes: Changes = { added: [], changed: [], withdrawn: [], unchanged: 0 };
+    const activeOwner = this.db
+      .prepare(`SELECT owner FROM ${this.name} WHERE id = ? AND active`)
+      .pluck();
+    const nextSeq = this.db
+      .prepare("UPDATE meta SET value = value + 1 WHERE key = 'seq' RETURNING value")
+      .pluck();
+    const insert = this.db.prepare(`REPLACE INTO ${this.name} VALUES (?, ?, ?, ?, ?)`);
+    const write = (row: Row) =>
+      insert.run(nextSeq.get(), row.id, owner, Number(row.active), JSON.stringify(row));
+
+    for (const draft of drafts) {
+      const old = left.get(draft.id);
+      const row = { ...draft, active: true, updatedAt: draft.updatedAt ?? old?.updatedAt ?? now };
+      left.delete(draft.id);
+      // The round trip drops undefined fields, as storing does.
+      if (old && isDeepStrictEqual(JSON.parse(JSON.stringify(row)), old)) {
+        changes.unchanged++;
+        continue;
+      }
+      const holder = old ? undefined : activeOwner.get(draft.id);
+      if (holder) throw new InputError(`the id "${draft.id}" is already used by ${holder}`);
+      write({ ...row, updatedAt: draft.updatedAt ?? now });
+      (old ? changes.changed : changes.added).push(draft.id);
+    }
+    for (const row of left.values()) {
+      write({ ...row, active: false, updatedAt: now });
+      changes.withdrawn.push(row.id);
+    }
+    return changes;
+  }
+
+  /**
+   * The next rows after a cursor, as stored JSON. A cursor names its revision, so one from another
+   * data set, or from after a restored backup, is not known and starts again with `reset`.
+   */
+  page(cursor = ''): { rows: string[]; cursor: string; reset: boolean } {
+    const [token, seqText] = cursor.split('-');
+    const known = this.db
+      .prepare('SELECT 1 FROM revisions WHERE token = ? AND last_seq >= ?')
+      .get(token, /^\d{1,15}$/.test(seqText) ? Number(seqText) : null);
+    const afterSeq = known ? Number(seqText) : 0;
+    const rows = this.db
+      .prepare<[number], { seq: number; json: string }>(
+        `SELECT seq, json FROM ${this.name} WHERE seq > ? ORDER BY seq LIMIT ${PAGE_ROWS}`,
+      )
+      .all(afterSeq);
+    const lastSeq = rows.at(-1)?.seq ?? afterSeq;
+    const lastToken = this.db
+      .prepare('SELECT token FROM revisions WHERE last_seq >= ? ORDER BY rowid LIMIT 1')
+      .pluck()
+      .get(lastSeq);
+    return {
+      rows: rows.map(row => row.json),
+      cursor: `${lastToken}-${lastSeq}`,
+      reset: Boolean(cursor) && !known,
+    };
+  }
+}

@@ -1,0 +1,38 @@
+import type { LatLng } from '@truck-nav/core';
+
+export type Tags = Readonly<Record<string, string | undefined>>;
+
+export interface OsmNode extends LatLng {
+  id: number;
+  tags: Tags;
+}
+
+export interface OsmWay {
+  id: number;
+  tags: Tags;
+  nodeIds: number[];
+  /** One for each of `nodeIds`. Nodes that a clipped extract lacks are left out of both. */
+  points: LatLng[];
+}
+
+/** A closed way, or a multipolygon or boundary relation whose members were joined into rings. */
+export interface OsmArea {
+  kind: 'way' | 'relation';
+  id: number;
+  tags: Tags;
+  outers: LatLng[][];
+  inners: LatLng[][];
+}
+
+/**
+ * Takes what it needs from the one pass over an extract, and must not hold all of it in memory.
+ * Tagged nodes come first, then ways, then relations. A closed way goes to both `way` and `area`.
+ */
+export interface OsmCollector<Result = void> {
+  node?(node: OsmNode): void;
+  way?(way: OsmWay): void;
+  /** Relations cost an extra look-up, so only those that some collector wants are assembled. */
+  wantsArea?(tags: Tags): boolean;
+  area?(area: OsmArea): void;
+  finish(): Result;
+}
