@@ -51,6 +51,7 @@ export default defineConfig(({ mode }) => ({
     outDir: '../backend/dist/web',
     emptyOutDir: true,
     reportCompressedSize: false,
+    rolldownOptions: { checks: { pluginTimings: false } },
     chunkSizeWarningLimit: 5000,
   },
   server: {

@@ -1,0 +1,2 @@
+export { DockDetailScreen } from './screens/DockDetailScreen';
+export { DockDirectoryScreen } from './screens/DockDirectoryScreen';

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/components';
+
+export function DockDirectoryScreen() {
+  return <Screen title="DockDirectory">{null}</Screen>;
+}

@@ -1,0 +1,2 @@
+export { HazardListScreen } from './screens/HazardListScreen';
+export { MapScreen } from './screens/MapScreen';

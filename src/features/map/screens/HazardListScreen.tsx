@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/components';
+
+export function HazardListScreen() {
+  return <Screen title="HazardList">{null}</Screen>;
+}

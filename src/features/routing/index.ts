@@ -1,0 +1,2 @@
+export { RoutePlannerScreen } from './screens/RoutePlannerScreen';
+export { planRoutes } from './api/planRoutes';

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/components';
+
+export function AboutScreen() {
+  return <Screen title="About">{null}</Screen>;
+}
