@@ -23,6 +23,13 @@ const TARGETS: Record<string, Target> = {
       });
     },
   },
+  map: {
+    sources: ['assets/fonts', 'scripts/mapAssets.ts'],
+    async build() {
+      const { writeMapAssets } = await import('./mapAssets');
+      await writeMapAssets('backend/dist/map');
+    },
+  },
   web: {
     sources: [
       'App.tsx',

@@ -1,5 +1,5 @@
 const { execSync } = require('node:child_process');
 
 module.exports = async () => {
-  execSync('npx tsx scripts/build.ts backend', { stdio: 'inherit' });
+  execSync('npx tsx scripts/build.ts backend map', { stdio: 'inherit' });
 };

@@ -3,3 +3,6 @@ export * from './hazards';
 export * from './hours';
 export * from './model';
 export * from './random';
+export * from './routing';
+export * from './search';
+export * from './basemap';

@@ -5,8 +5,6 @@ import { cli, hasRealData, realData, scratchDir, serve } from '../../test/produc
 
 /** A real backend, shared by a worker's tests. `load(dataDir, scratch)` imports its data. */
 export const backendFixture = load => [
-  // Playwright reads a fixture's needs from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   async ({}, provide) => {
     const scratch = scratchDir();
     const dataDir = join(scratch, 'data');

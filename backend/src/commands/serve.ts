@@ -1,14 +1,44 @@
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import { LiveData } from '../data/LiveData';
+import { InputError } from '../errors';
 import { buildServer } from '../http/server';
+import { readSettings } from '../http/settings';
 import { dataOption } from './options';
 
-export const serveCommand = new Command('serve')
-  .description('serve the API and the browser app')
-  .addOption(dataOption())
-  .option('--port <number>', 'the port; 0 picks a free one', '8080')
-  .option('--host <address>', 'the address to listen on', '127.0.0.1')
-  .action(async ({ data, port, host }: { data: string; port: string; host: string }) => {
-    const server = await buildServer(await LiveData.open(data));
-    console.log(`Truck Nav is at ${await server.listen({ port: Number(port), host })}`);
+export interface ServeOptions {
+  data: string;
+  port: number;
+  host: string;
+}
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65_535)
+    throw new InvalidArgumentError('A port is 0–65535.');
+  return Number(text);
+}
+
+export function withServeOptions(command: Command): Command {
+  return command
+    .addOption(dataOption())
+    .option('--port <number>', 'the port; 0 picks a free one', parsePort, 8080)
+    .option('--host <address>', 'the address to listen on', '127.0.0.1');
+}
+
+export async function serve({ data: dataDir, port, host }: ServeOptions): Promise<void> {
+  const settings = readSettings(process.env);
+  const data = await LiveData.open(dataDir);
+  const server = await buildServer(data, settings);
+  const address = await server.listen({ port, host }).catch((error: Error) => {
+    throw new InputError(
+      `cannot listen on ${host}:${port} (${error.message}); choose another --port or --host`,
+    );
   });
+  data.watch(error => server.log.error({ cause: String(error) }, 'new data could not be loaded'));
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void server.close().then(() => process.exit(0)));
+  console.log(`Truck Nav is at ${address}`);
+}
+
+export const serveCommand = withServeOptions(new Command('serve'))
+  .description('serve the API and the browser app')
+  .action(serve);

@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { InputError } from '../errors';
+import type { NamedPlace } from './Places';
 import type { Sqlite } from './sqlite';
 import { SyncTable } from './SyncTable';
 
@@ -29,7 +30,7 @@ export class Catalogue {
   readonly hazards: SyncTable<Hazard>;
   readonly docks: SyncTable<Dock>;
 
-  private constructor(readonly db: Sqlite) {
+  private constructor(private readonly db: Sqlite) {
     this.hazards = new SyncTable(db, 'hazards');
     this.docks = new SyncTable(db, 'docks');
   }
@@ -51,14 +52,26 @@ export class Catalogue {
     return new Catalogue(db);
   }
 
+  /** Reads one revision on a connection of its own, for as long as `read` takes. */
+  static async snapshot<Result>(
+    dataDir: string,
+    read: (catalogue: Catalogue) => Promise<Result>,
+  ): Promise<Result> {
+    const catalogue = Catalogue.open(dataDir);
+    catalogue.db.exec('BEGIN');
+    return read(catalogue).finally(() => catalogue.close());
+  }
+
   /** Runs an import's writes as one revision. If `write` throws, nothing changes. */
-  commit<Result>(write: () => Result): Result {
+  commit<Result>(write: () => Result, { dryRun = false }: { dryRun?: boolean } = {}): Result {
     const changes = this.db.prepare('SELECT total_changes()').pluck();
     return this.db
       .transaction(() => {
         const before = changes.get();
+        this.db.exec('SAVEPOINT import');
         const result = write();
-        if (changes.get() !== before) {
+        if (dryRun) this.db.exec('ROLLBACK TO import');
+        else if (changes.get() !== before) {
           this.db
             .prepare("INSERT INTO revisions SELECT ?, value, ? FROM meta WHERE key = 'seq'")
             .run(newId(), new Date().toISOString());
@@ -90,6 +103,16 @@ export class Catalogue {
 
   setMap(map: MapInfo): void {
     this.db.prepare("REPLACE INTO meta VALUES ('map', ?)").run(JSON.stringify(map));
+  }
+
+  get localities(): NamedPlace[] {
+    return JSON.parse(this.meta('localities') ?? '[]') as NamedPlace[];
+  }
+
+  setLocalities(localities: NamedPlace[]): void {
+    const json = JSON.stringify(localities);
+    if (json !== this.meta('localities'))
+      this.db.prepare("REPLACE INTO meta VALUES ('localities', ?)").run(json);
   }
 
   close(): void {

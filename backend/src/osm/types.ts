@@ -36,3 +36,5 @@ export interface OsmCollector<Result = void> {
   area?(area: OsmArea): void;
   finish(): Result;
 }
+
+export const OSM_SOURCE = 'OpenStreetMap';

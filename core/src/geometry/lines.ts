@@ -52,3 +52,18 @@ export function distancesAlong(line: readonly LatLng[]): Float64Array {
   for (let i = 1; i < line.length; i++) alongM[i] = alongM[i - 1] + distanceM(line[i - 1], line[i]);
   return alongM;
 }
+
+/** Where a distance falls among rising distances, held within their ends. */
+export function placeAlong(
+  alongM: ArrayLike<number>,
+  metres: number,
+): { index: number; share: number } {
+  let [index, after] = [0, alongM.length - 1];
+  while (after - index > 1) {
+    const middle = (index + after) >>> 1;
+    if (alongM[middle] <= metres) index = middle;
+    else after = middle;
+  }
+  const share = (metres - alongM[index]) / (alongM[after] - alongM[index] || 1);
+  return { index, share: Math.min(1, Math.max(0, share)) };
+}

@@ -1,3 +1,4 @@
 export * from './classify';
 export * from './HazardIndex';
 export * from './limits';
+export * from './hazardLines';

@@ -54,7 +54,7 @@ const instructionSchema = z.object({
   distanceM: z.number().describe('From this manoeuvre to the next'),
   durationS: z.number(),
   pointIndex: z.int().min(0).describe('Where on the polyline the manoeuvre is'),
-  spoken: z.string().optional().describe('The text as it should be said'),
+
   road: z.string().optional(),
   sign: z.string().optional(),
   exitNumber: z.string().optional(),
@@ -65,6 +65,7 @@ export type Instruction = z.infer<typeof instructionSchema>;
 
 const routeHazardSchema = hazardSchema.extend({
   alongM: z.number().describe('From the start of the route to where the truck meets it'),
+  endM: z.number().optional().describe('From the start to where the truck leaves it'),
   turnOffM: z
     .number()
     .optional()

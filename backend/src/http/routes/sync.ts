@@ -1,17 +1,29 @@
+import { apiErrorSchema, dockSchema, hazardSchema, syncPageSchema } from '@truck-nav/core';
 import { z } from 'zod';
 import type { Routes } from '../types';
 
-export const syncRoutes: Routes = async (server, { data }) => {
-  const querystring = z.object({ since: z.string().max(100).optional() });
-  for (const table of ['hazards', 'docks'] as const) {
-    server.get(`/${table}`, { schema: { querystring } }, async (request, reply) => {
-      const { rows, cursor, reset } = data.catalogue.read(() =>
-        data.catalogue[table].page(request.query.since),
+const querystring = z.object({ since: z.string().max(100).optional() });
+
+export const syncRoutes: Routes = async (server, { data: { catalogue } }) => {
+  for (const [table, row] of [
+    ['hazards', hazardSchema],
+    ['docks', dockSchema],
+  ] as const) {
+    const schema = {
+      summary: `The ${table} that changed after a cursor`,
+      querystring,
+      response: { 200: syncPageSchema(row), default: apiErrorSchema },
+    };
+    server.get(`/${table}`, { schema }, async (request, reply) => {
+      const { rows, cursor, reset } = catalogue.read(() =>
+        catalogue[table].page(request.query.since),
       );
       // Rows are stored as the JSON that is sent, so a page is joined and never parsed.
+      const page = `{"items":[${rows}],"cursor":"${cursor}"${reset ? ',"reset":true' : ''}}`;
       return reply
         .type('application/json')
-        .send(`{"items":[${rows}],"cursor":"${cursor}"${reset ? ',"reset":true' : ''}}`);
+        .header('cache-control', 'public, no-cache')
+        .send(page as never);
     });
   }
 };

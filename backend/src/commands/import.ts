@@ -1,0 +1,85 @@
+import { Command, InvalidArgumentError } from 'commander';
+import type { Changes } from '../db/SyncTable';
+import {
+  importDocks,
+  importHazards,
+  importLocalities,
+  type ImportOptions,
+} from '../import/files/importFile';
+import { importOsm } from '../import/osm/importOsm';
+import { dataOption } from './options';
+
+const LISTED = 20;
+
+function summary(what: string, { added, changed, withdrawn, unchanged }: Changes): string {
+  return `${what}: ${added.length} added, ${changed.length} changed, ${withdrawn.length} withdrawn, ${unchanged} unchanged`;
+}
+
+export async function runOsmImport(sources: string[], { data }: { data: string }): Promise<void> {
+  const { hazards, docks, unread } = await importOsm(sources, data);
+  console.log(`${summary('Hazards', hazards)}\n${summary('Docks', docks)}`);
+  if (unread.size > 0)
+    console.log(`${unread.size} tag values could not be read, and are treated as limits:`);
+  for (const [tag, count] of [...unread].slice(0, LISTED)) console.log(`  ${tag} (${count})`);
+}
+
+function addPair(text: string, pairs: Record<string, string>): Record<string, string> {
+  const [, field, value] = /^([^=]+)=(.*)$/.exec(text) ?? [];
+  if (!field) throw new InvalidArgumentError('Write it as field=value.');
+  return { ...pairs, [field]: value };
+}
+
+function fileCommand(name: string, description: string): Command {
+  return new Command(name)
+    .description(description)
+    .argument('<file>', 'CSV, XLSX, JSON or GeoJSON')
+    .addOption(dataOption())
+    .option('--map <field=Column>', 'read a field from this column', addPair, {})
+    .option('--set <field=value>', 'the value for rows that lack this field', addPair, {})
+    .option(
+      '--ignore <column>',
+      'pass over a column that looks like a limit',
+      (column, all: string[]) => [...all, column],
+      [],
+    )
+    .option('--skip-bad-rows', 'import the good rows even if some are bad')
+    .option('--dry-run', 'show what would change, and change nothing');
+}
+
+function rowsCommand(name: 'hazards' | 'docks', run: typeof importHazards): Command {
+  return fileCommand(name, `add, update and withdraw ${name} from a file`)
+    .option('--source <name>', "who owns these rows (default: the file's name)")
+    .option('--force', "allow withdrawing most of the source's rows")
+    .action(async (file: string, options: ImportOptions) => {
+      const changes = await run(file, options);
+      console.log(summary(options.dryRun ? `Dry run of ${name}` : `Imported ${name}`, changes));
+      if (!options.dryRun) return;
+      for (const kind of ['added', 'changed', 'withdrawn'] as const) {
+        for (const id of changes[kind].slice(0, LISTED)) console.log(`  ${kind} ${id}`);
+      }
+    });
+}
+
+export const importCommand = new Command('import')
+  .description('load data; all or nothing')
+  .addCommand(
+    new Command('osm')
+      .description('build roads, hazards, docks, places and the basemap')
+      .argument(
+        '<source...>',
+        'an .osm.pbf or .osm file, a URL, or a region such as australia or victoria',
+      )
+      .addOption(dataOption())
+      .action(runOsmImport),
+  )
+  .addCommand(rowsCommand('hazards', importHazards))
+  .addCommand(rowsCommand('docks', importDocks))
+  .addCommand(
+    fileCommand('localities', 'add suburbs and postcodes to address search').action(
+      async (file: string, options: ImportOptions) => {
+        console.log(
+          `${options.dryRun ? 'Would import' : 'Imported'} ${await importLocalities(file, options)} localities`,
+        );
+      },
+    ),
+  );

@@ -1,0 +1,22 @@
+import { Command } from 'commander';
+import { existsSync, readdirSync } from 'node:fs';
+import { mapsDir } from '../data/paths';
+import { importDemoTown } from '../demo/importDemoTown';
+import { runOsmImport } from './import';
+import { serve, withServeOptions, type ServeOptions } from './serve';
+
+export const startCommand = withServeOptions(new Command('start'))
+  .description('serve your data, or the demo town if there is none')
+  .option('--osm <source...>', 'import this map first')
+  .option('--demo-data <dir>', 'where the demo town is kept', './.demo')
+  .action(
+    async ({ osm, demoData, ...options }: ServeOptions & { osm?: string[]; demoData: string }) => {
+      if (osm) await runOsmImport(osm, options);
+      const hasMap =
+        existsSync(mapsDir(options.data)) && readdirSync(mapsDir(options.data)).length > 0;
+      if (hasMap) return serve(options);
+      console.log('No map has been imported, so this is the demo town.');
+      await importDemoTown(demoData);
+      return serve({ ...options, data: demoData });
+    },
+  );

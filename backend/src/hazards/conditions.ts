@@ -1,0 +1,39 @@
+import type { Shift } from '@truck-nav/core';
+import { parseHours } from '../hours/parseHours';
+
+export const LOCAL_ACCESS =
+  /^(destination|delivery|customers)([;,]\s*(destination|delivery|customers))*$/;
+
+/** One clause of a `:conditional` tag, such as "no @ (20:00-06:00)". */
+export interface Clause {
+  value: string;
+  hours?: Shift[];
+  forLocalAccess?: boolean;
+  /** From "weight>7.5" and the like: the size above which the clause applies. */
+  above?: { measure: string; amount: string };
+  /** Some part of the condition was not understood. */
+  unread?: boolean;
+}
+
+export function parseClauses(text: string): Clause[] {
+  const matches = [...text.matchAll(/\s*([^@;]+?)\s*@\s*(?:\(([^)]*)\)|([^;]*))\s*;?/g)];
+  if (matches.length === 0) return [{ value: text, unread: true }];
+  return matches.map(([, value, bracketed, bare]) => {
+    const clause: Clause = { value };
+    for (const part of (bracketed ?? bare).split(/\s+and\s+/i).map(piece => piece.trim())) {
+      const [, measure, amount] =
+        /^(weight|weightrating|length|height|width)\s*>=?\s*(.+)$/.exec(part) ?? [];
+      const hours = parseHours(part, { bareDays: true });
+      if (LOCAL_ACCESS.test(part)) clause.forLocalAccess = true;
+      else if (measure && !clause.above) clause.above = { measure, amount };
+      else if (hours?.length && !clause.hours) clause.hours = hours;
+      else clause.unread = true;
+    }
+    return clause;
+  });
+}
+
+/** The older way to tag a curfew: hgv:hour_on=Sa 8:00 with hgv:hour_off=Sa 18:00. */
+export function legacyHours(on?: string, off?: string): Shift[] | undefined {
+  return on && off ? parseHours(`${on}-${off.replace(/^[a-z]+\s*/i, '')}`) : undefined;
+}

@@ -1,0 +1,135 @@
+import { foldWords, localMoment, type LatLng, type Shift } from '@truck-nav/core';
+import moment from 'moment';
+import { locate, type Region } from '../../geo/locate';
+import { parseQuantity, type Unit } from '../../hazards/quantities';
+import { parseHours } from '../../hours/parseHours';
+import type { Column } from './columns';
+
+const PLACEHOLDER =
+  /^(|-+|–|—|n\/?a|#n\/a|null|nil|none|nan|unknown|tb[acd]|\?|[-+]?9999(\.0+)?)$/i;
+const DAY_FIRST = [
+  'D/M/YYYY',
+  'D-M-YYYY',
+  'D.M.YYYY',
+  'D/M/YY',
+  'D MMM YYYY',
+  'D-MMM-YYYY',
+  'D-MMM-YY',
+  'D MMMM YYYY',
+  'MMM D, YYYY',
+  'MMMM D, YYYY',
+  'YYYY/M/D',
+];
+const DATE_FORMATS = DAY_FIRST.flatMap(date =>
+  ['', ' H:mm', ' H:mm:ss', ' h:mm a', ' h:mm:ss a'].map(time => date + time),
+);
+
+/** A fault in one row. */
+export class RowError extends Error {}
+
+/** Reads one row's fields as the types that they should be. */
+export class Cells {
+  constructor(
+    private readonly cells: string[],
+    private readonly columns: Map<string, Column>,
+    private readonly defaults: Record<string, string>,
+  ) {}
+
+  text(field: string): string | undefined {
+    const cell = this.cells[this.columns.get(field)?.index ?? -1] ?? '';
+    const isId = field === 'id' && cell !== '';
+    return PLACEHOLDER.test(cell) && !isId
+      ? this.defaults[field]
+      : cell.normalize().replace(/[^\S\n]+/g, ' ');
+  }
+
+  private read<Value>(
+    field: string,
+    parse: (text: string) => Value | undefined,
+    expected: string,
+  ): Value | undefined {
+    const text = this.text(field);
+    if (text === undefined) return undefined;
+    const value = parse(text);
+    if (value === undefined) throw new RowError(`${field} "${text}" is not ${expected}`);
+    return value;
+  }
+
+  limit(field: string, unit: Unit, [least, most]: [number, number]): number | undefined {
+    const inRange = (value?: number) =>
+      value !== undefined && value >= least && value <= most ? value : undefined;
+    const parse = (text: string) =>
+      inRange(parseQuantity(text.replace(/^\+/, ''), unit, this.columns.get(field)?.unit));
+    return this.read(field, parse, `a limit of ${least}–${most} ${unit}`);
+  }
+
+  /** `choices` gives each value's other spellings. */
+  choice<Value extends string>(field: string, choices: Record<Value, string[]>): Value | undefined {
+    const values = Object.keys(choices) as Value[];
+    const squash = (text: string) => foldWords(text).join('');
+    const parse = (text: string) =>
+      values.find(value => [value, ...choices[value]].some(name => squash(name) === squash(text)));
+    return this.read(field, parse, `one of ${values.join(', ')}`);
+  }
+
+  isActive(): boolean {
+    return (
+      this.choice('active', {
+        yes: ['y', 'true', '1', 'active'],
+        no: ['n', 'false', '0', 'inactive'],
+      }) !== 'no'
+    );
+  }
+
+  hours(field: string): Shift[] | undefined {
+    return this.read(field, parseHours, 'readable as hours, such as "Mon-Fri 6am-2:30pm"');
+  }
+
+  /** A time with no zone is taken to be where the row is. */
+  instant(field: string, { timezone }: Region): string | undefined {
+    const parse = (text: string) => {
+      const parsed = moment.parseZone(
+        text
+          .replace(/\b0(\d[/.:-]|\d )/g, /^\d{4}-/.test(text) ? '$&' : '$1')
+          .replace(/:(\d)\b/g, ':0$1'),
+        [moment.ISO_8601, ...DATE_FORMATS],
+        true,
+      );
+      if (!parsed.isValid()) return undefined;
+      const hasZone = /(z|[+-]\d\d:?\d\d)$/i.test(text) && /\d:\d/.test(text);
+      return (
+        hasZone
+          ? parsed
+          : parsed.utcOffset(localMoment(timezone, parsed.valueOf()).utcOffset(), true)
+      ).toISOString();
+    };
+    return this.read(field, parse, 'a date, with the day first or as 2027-01-31');
+  }
+
+  point(latField: string, lngField: string): (LatLng & Region) | undefined {
+    const parse = (text: string) => {
+      const [, digits, side] =
+        /^([-+]?\d+(?:[.,]\d+)?)°?\s*([nsew]?)$/i.exec(text.replace('−', '-')) ?? [];
+      return digits ? Number(digits.replace(',', '.')) * (/[sw]/i.test(side) ? -1 : 1) : undefined;
+    };
+    const [lat, lng] = [latField, lngField].map(field =>
+      this.read(field, parse, 'a number of degrees'),
+    );
+    if (lat === undefined && lng === undefined) return undefined;
+    if (lat === undefined || lng === undefined)
+      throw new RowError(`${lat === undefined ? latField : lngField} is missing`);
+    const region = locate({ lat, lng });
+    if (region) return { lat, lng, ...region };
+    throw new RowError(
+      locate({ lat: lng, lng: lat })
+        ? `${latField} and ${lngField} are swapped (${lat}, ${lng})`
+        : `${lat}, ${lng} is outside Australia`,
+    );
+  }
+
+  position(): LatLng & Region {
+    const point = this.point('lat', 'lng');
+    if (!point) throw new RowError('lat and lng are missing');
+    return point;
+  }
+}

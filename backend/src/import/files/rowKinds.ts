@@ -1,0 +1,139 @@
+import type { Dock, Hazard } from '@truck-nav/core';
+import type { NamedPlace } from '../../db/Places';
+import type { Draft } from '../../db/SyncTable';
+import { RowError, type Cells } from './Cells';
+import { POSITION_SPELLINGS, type RowKind } from './readRows';
+
+const HEIGHT_M: [number, number] = [1, 30];
+const LENGTH_M: [number, number] = [2, 100];
+
+const SYNCED_SPELLINGS = {
+  id: ['id', 'assetid', 'objectid', 'ref'],
+  ...POSITION_SPELLINGS,
+  active: ['active'],
+  updatedAt: ['updatedat', 'updated', 'lastupdated', 'dateupdated', 'revised', 'date'],
+};
+
+/** An empty id is filled in from the row's content later. */
+function common(cells: Cells) {
+  const position = cells.position();
+  return {
+    id: cells.text('id') ?? '',
+    ...position,
+    updatedAt: cells.instant('updatedAt', position),
+  };
+}
+
+export const HAZARD_ROWS: RowKind<Draft<Hazard>> = {
+  vital: /clear|height|width|weight|mass|limit|curfew/i,
+  spellings: {
+    ...SYNCED_SPELLINGS,
+    type: ['type', 'hazardtype', 'kind'],
+    name: ['name', 'hazardname', 'description', 'structure', 'location'],
+    road: ['road', 'roadname', 'street', 'streetname'],
+    clearanceM: [
+      'clearance',
+      'signedclearance',
+      'minclearance',
+      'clearanceheight',
+      'heightclearance',
+      'heightlimit',
+      'maxheight',
+      'height',
+    ],
+    widthLimitM: ['widthlimit', 'maxwidth', 'width'],
+    massLimitT: ['masslimit', 'weightlimit', 'loadlimit', 'maxweight', 'maxmass', 'mass', 'weight'],
+    lengthLimitM: ['lengthlimit', 'maxlength'],
+    exemption: ['exemption'],
+    restrictedHours: ['restrictedhours', 'curfew', 'hours'],
+    notes: ['notes', 'note', 'comments', 'comment'],
+  },
+  read(cells) {
+    if (!cells.isActive()) return undefined;
+    const limits = {
+      clearanceM: cells.limit('clearanceM', 'm', HEIGHT_M),
+      widthLimitM: cells.limit('widthLimitM', 'm', [1, 30]),
+      massLimitT: cells.limit('massLimitT', 't', [0.5, 500]),
+      lengthLimitM: cells.limit('lengthLimitM', 'm', LENGTH_M),
+    };
+    const stated = cells.choice('type', {
+      low_bridge: ['bridge', 'underpass', 'tunnel', 'low clearance'],
+      overhead_wire: ['wire', 'wires', 'overhead wires', 'power line'],
+      weight_limit: ['load limit', 'mass limit'],
+      restricted_road: ['truck ban', 'no trucks', 'restricted'],
+    });
+    const type =
+      stated ?? (limits.clearanceM ? 'low_bridge' : limits.massLimitT ? 'weight_limit' : undefined);
+    if (!type) throw new RowError('type is missing; add a column, or use --set type=low_bridge');
+    const road = cells.text('road');
+    return {
+      ...common(cells),
+      type,
+      name: cells.text('name') ?? road ?? 'Unnamed hazard',
+      road,
+      ...limits,
+      exemption: cells.choice('exemption', { local_access: ['local'], within_limits: [] }),
+      restrictedHours: cells.hours('restrictedHours'),
+      notes: cells.text('notes'),
+    };
+  },
+};
+
+export const DOCK_ROWS: RowKind<Draft<Dock>> = {
+  spellings: {
+    ...SYNCED_SPELLINGS,
+    name: ['name', 'dockname', 'dock', 'sitename', 'site'],
+    business: ['business', 'businessname', 'company', 'operator', 'customer'],
+    category: ['category', 'type'],
+    address: ['address', 'streetaddress', 'street'],
+    suburb: ['suburb', 'locality', 'town', 'city'],
+    hours: ['hours', 'openinghours', 'operatinghours', 'dockhours', 'receivinghours'],
+    accessNotes: ['accessnotes', 'access', 'notes', 'instructions'],
+    maxHeightM: ['maxheight', 'heightlimit', 'clearance', 'height'],
+    maxLengthM: ['maxlength', 'lengthlimit', 'length'],
+    entranceLat: ['entrancelat', 'entrancelatitude', 'gatelat'],
+    entranceLng: ['entrancelng', 'entrancelongitude', 'gatelng'],
+  },
+  read(cells) {
+    if (!cells.isActive()) return undefined;
+    const name = cells.text('name') ?? cells.text('business');
+    if (!name) throw new RowError('name is missing');
+    const entrance = cells.point('entranceLat', 'entranceLng');
+    return {
+      ...common(cells),
+      name,
+      business: cells.text('business') ?? '',
+      category:
+        cells.choice('category', {
+          warehouse: ['depot', 'distribution centre'],
+          retail: ['shop', 'store'],
+          port: ['terminal', 'wharf'],
+          food: ['supermarket'],
+          construction: ['hardware'],
+          other: [],
+        }) ?? 'other',
+      address: cells.text('address') ?? '',
+      suburb: cells.text('suburb') ?? '',
+      entrance: entrance && { lat: entrance.lat, lng: entrance.lng },
+      hours: cells.hours('hours') ?? [],
+      accessNotes: cells.text('accessNotes'),
+      maxHeightM: cells.limit('maxHeightM', 'm', HEIGHT_M),
+      maxLengthM: cells.limit('maxLengthM', 'm', LENGTH_M),
+    };
+  },
+};
+
+export const LOCALITY_ROWS: RowKind<NamedPlace> = {
+  spellings: {
+    ...POSITION_SPELLINGS,
+    name: ['locality', 'suburb', 'name', 'town'],
+    postcode: ['postcode', 'postalcode'],
+  },
+  read(cells) {
+    const name = cells.text('name');
+    if (!name) throw new RowError('name is missing');
+    const { lat, lng } = cells.position();
+    // Spreadsheets drop the Northern Territory's leading zero.
+    return { kind: 'locality', name, postcode: cells.text('postcode')?.padStart(4, '0'), lat, lng };
+  },
+};

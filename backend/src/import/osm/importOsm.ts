@@ -1,0 +1,119 @@
+import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { mapDir, mapsDir } from '../../data/paths';
+import { newId, type Catalogue } from '../../db/Catalogue';
+import { Places } from '../../db/Places';
+import { Roads, roadsCollector } from '../../db/Roads';
+import { dockCollector, withSuburb } from '../../docks/dockCollector';
+import { buildGraph } from '../../engine/buildGraph';
+import { InputError } from '../../errors';
+import { bindHazard } from '../../hazards/bindHazard';
+import { hazardCollector } from '../../hazards/hazardCollector';
+import { fetchSource } from '../../osm/download';
+import { mergeExtracts } from '../../osm/mergeExtracts';
+import { checkExtract } from '../../osm/readExtract';
+import { scanExtract } from '../../osm/scanExtract';
+import { progress, stillRunning } from '../../progress';
+import { basemapCollector } from '../../services/basemap/basemapCollector';
+import { placesCollector } from '../../services/geocode/placesCollector';
+import { Suburbs } from '../../services/geocode/Suburbs';
+import { OSM_OWNER, withImportLock } from '../importLock';
+
+async function gatherExtract(sources: string[], scratchDir: string): Promise<string> {
+  const paths: string[] = [];
+  for (const source of sources) paths.push(await fetchSource(source, scratchDir, paths.length));
+  paths.forEach(checkExtract);
+  if (paths.length === 1) return paths[0];
+  const merged = join(scratchDir, 'merged.osm');
+  await stillRunning('Merging the files', mergeExtracts(paths, merged));
+  return merged;
+}
+
+/** Reads the extract while the engine builds its graph from the same file. */
+async function buildMap(extract: string, name: string, dir: string) {
+  const stop = new AbortController();
+  const graph = buildGraph(extract, dir, stop.signal);
+  // Our own reading names a bad file's fault better, so the graph's failure waits its turn.
+  const graphEnded = Promise.allSettled([graph]);
+  try {
+    const [roads, hazards, docks] = [roadsCollector(dir), hazardCollector(), dockCollector()];
+    const others = [placesCollector(dir), basemapCollector(dir)];
+    await scanExtract(
+      extract,
+      [roads, hazards, docks, ...others],
+      progress('Reading the map', checkExtract(extract)),
+    );
+    others.forEach(collector => collector.finish());
+    const bounds = roads.finish();
+    if (!bounds)
+      throw new InputError(`${name} holds no roads; import it together with a file that does`);
+    const { hazardsOn, unread } = hazards.finish();
+    const stored = new Roads(dir);
+    const rows = { hazards: hazardsOn(stored), docks: docks.finish()(stored) };
+    stored.close();
+    await stillRunning('Building the routing graph', graph);
+    return { bounds, unread, ...rows };
+  } finally {
+    stop.abort();
+    await graphEnded;
+  }
+}
+
+function commitMap(
+  catalogue: Catalogue,
+  id: string,
+  dir: string,
+  built: Awaited<ReturnType<typeof buildMap>>,
+  demo: boolean,
+) {
+  const [roads, places] = [new Roads(dir), new Places(dir)];
+  const suburbs = new Suburbs([...catalogue.localities, ...places.localities()]);
+  const changes = catalogue.commit(() => {
+    for (const owner of catalogue.hazards.owners().filter(name => name !== OSM_OWNER)) {
+      catalogue.hazards.replace(
+        owner,
+        catalogue.hazards.ownedBy(owner).map(hazard => bindHazard(hazard, roads)),
+      );
+    }
+    catalogue.setMap({ id, bounds: built.bounds, demo });
+    return {
+      hazards: catalogue.hazards.replace(OSM_OWNER, built.hazards),
+      docks: catalogue.docks.replace(
+        OSM_OWNER,
+        built.docks.map(dock => withSuburb(dock, suburbs)),
+      ),
+    };
+  });
+  roads.close();
+  places.close();
+  return changes;
+}
+
+/** Builds a new map beside the old one, then switches to it in one transaction. */
+export function importOsm(sources: string[], dataDir: string, { demo = false } = {}) {
+  return withImportLock(dataDir, { demo }, async catalogue => {
+    const id = newId();
+    const dir = mapDir(dataDir, id);
+    const scratchDir = join(dir, 'scratch');
+    const previousId = catalogue.map?.id;
+    mkdirSync(scratchDir, { recursive: true });
+    try {
+      const built = await buildMap(
+        await gatherExtract(sources, scratchDir),
+        sources.join(', '),
+        dir,
+      );
+      const changes = commitMap(catalogue, id, dir, built, demo);
+      // A running server may still be finishing requests on the previous map.
+      for (const old of readdirSync(mapsDir(dataDir)).filter(
+        name => name !== id && name !== previousId,
+      )) {
+        rmSync(mapDir(dataDir, old), { recursive: true, force: true });
+      }
+      return { ...changes, unread: built.unread };
+    } finally {
+      const leftover = catalogue.map?.id === id ? scratchDir : dir;
+      if (existsSync(leftover)) rmSync(leftover, { recursive: true, maxRetries: 3 });
+    }
+  });
+}

@@ -1,0 +1,49 @@
+import { boundsOf, centreOf, type LatLng } from '@truck-nav/core';
+import { PlacesWriter } from '../../db/Places';
+import { roadTraits } from '../../hazards/roadTraits';
+import type { OsmCollector, Tags } from '../../osm/types';
+
+export const LOCALITY = /^(city|town|suburb|village|hamlet)$/;
+const DESTINATION_KEYS = [
+  'amenity',
+  'shop',
+  'building',
+  'landuse',
+  'industrial',
+  'office',
+  'tourism',
+  'leisure',
+  'aeroway',
+  'man_made',
+];
+
+/** Gathers what address search needs: streets, house numbers, suburbs and named places. */
+export function placesCollector(mapDir: string): OsmCollector {
+  const writer = new PlacesWriter(mapDir);
+
+  function addSite(tags: Tags, { lat, lng }: LatLng): void {
+    const { name, 'addr:street': street, 'addr:housenumber': number } = tags;
+    const where = {
+      lat,
+      lng,
+      suburb: tags['addr:suburb'],
+      postcode: tags['addr:postcode'] ?? tags.postal_code,
+    };
+    if (street && number)
+      writer.addNumber(writer.addStreet({ name: street, ...where }), { number, lat, lng });
+    if (!name) return;
+    if (LOCALITY.test(tags.place ?? '')) writer.add({ kind: 'locality', name, ...where });
+    else if (DESTINATION_KEYS.some(key => tags[key])) writer.add({ kind: 'place', name, ...where });
+  }
+
+  return {
+    node: node => addSite(node.tags, node),
+    way({ tags, points }) {
+      if (tags.name && roadTraits(tags))
+        writer.addStreet({ name: tags.name, ...points[points.length >> 1] });
+    },
+    wantsArea: tags => !tags.highway && Boolean(tags.name ?? tags['addr:housenumber']),
+    area: ({ tags, outers }) => addSite(tags, centreOf(boundsOf(outers[0]))),
+    finish: () => writer.finish(),
+  };
+}

@@ -1,0 +1,103 @@
+import type { HazardIndex, NoRouteCode, Route, RouteRequest } from '@truck-nav/core';
+import type { Roads } from '../../db/Roads';
+import type { Engine, Path, PathRequest } from '../../engine/Engine';
+import { ApiError } from '../../errors';
+import { describeRoute } from './describeRoute';
+import { compareOffences, judgePath, offendingIds, type JudgedPath } from './judgePath';
+import { better, searchPaths, type Found } from './searchPaths';
+
+type Judge = (path: Path) => JudgedPath;
+
+// Each is tried only when those before it find no road at all.
+const FALLBACKS: Partial<PathRequest>[] = [
+  {},
+  { moveEnds: true },
+  { moveEnds: true, ferries: true },
+];
+
+const noRoute = (code: NoRouteCode, message: string) => new ApiError(422, code, message);
+
+/** Plans routes with the engine, and lets none out unchecked. */
+export class Router {
+  constructor(
+    private readonly engine: Engine,
+    private readonly hazards: HazardIndex,
+    private readonly roads: Roads,
+  ) {}
+
+  async plan(request: RouteRequest): Promise<Route> {
+    const departMs = request.departAt ? Date.parse(request.departAt) : Date.now();
+    const judge: Judge = path => judgePath(path, this.hazards, request, departMs);
+    const best = await this.findBest(request, judge);
+    const [onlyAccess, others, avoided] = await Promise.all([
+      this.needsLocalRoads(best, judge),
+      request.alternatives ? this.alternativesTo(best, request.alternatives, judge) : undefined,
+      request.explain ? this.explain(best, judge) : undefined,
+    ]);
+    const describe = (judged: JudgedPath) => {
+      const blockedIds = onlyAccess
+        ? offendingIds(judged, 'blocked')
+        : offendingIds(judged, 'blocked', 'through_local');
+      return describeRoute(judged, blockedIds, request, departMs, this.roads);
+    };
+    return { ...describe(best), avoided, alternatives: others?.map(describe) };
+  }
+
+  private async findBest(request: RouteRequest, judge: Judge): Promise<Found> {
+    const { origin, destination } = request;
+    for (const fallback of FALLBACKS) {
+      const base = { origin, destination, ...fallback };
+      const sized = await searchPaths(this.engine, { ...base, truck: request }, judge);
+      if (sized?.offences.length === 0) return sized;
+      const best = better(sized, await searchPaths(this.engine, base, judge));
+      if (best) return best;
+    }
+    if (!(await this.engine.hasRoadNear(origin)))
+      throw noRoute('no_road_near_origin', 'There is no road near the origin');
+    if (!(await this.engine.hasRoadNear(destination)))
+      throw noRoute('no_road_near_destination', 'There is no road near the destination');
+    throw noRoute('no_road_between', 'No road connects the origin and the destination');
+  }
+
+  /** A yard behind a local-access street has no other way in, so using that street is local access. */
+  private async needsLocalRoads(best: Found, judge: Judge): Promise<boolean> {
+    const used = offendingIds(best, 'through_local').length;
+    if (used === 0) return false;
+    const localOnly: Judge = path => {
+      const judged = judge(path);
+      return {
+        ...judged,
+        offences: judged.offences.filter(({ objection }) => objection === 'through_local'),
+      };
+    };
+    const fewest = await searchPaths(this.engine, { ...best.asked, truck: undefined }, localOnly);
+    return fewest !== undefined && offendingIds(fewest, 'through_local').length >= used;
+  }
+
+  private async alternativesTo(best: Found, count: number, judge: Judge): Promise<JudgedPath[]> {
+    const paths = await this.engine.paths({ ...best.asked, alternatives: count });
+    return paths
+      .slice(1)
+      .map(judge)
+      .filter(other => compareOffences(other, best) <= 0);
+  }
+
+  private async explain(best: Found, judge: Judge): Promise<Route['avoided']> {
+    const [direct] = await this.engine.paths({
+      ...best.asked,
+      truck: undefined,
+      closures: [],
+      ignoreBans: true,
+    });
+    if (!direct) return undefined;
+    const met = new Set(best.passages.map(({ hazard }) => hazard.id));
+    const blocking = judge(direct).offences.filter(
+      ({ objection, passage }) => objection === 'blocked' && !met.has(passage.hazard.id),
+    );
+    return {
+      hazards: [...new Set(blocking.map(({ passage }) => passage.hazard))],
+      extraDistanceM: Math.max(0, best.route.path.distanceM - direct.distanceM),
+      extraDurationS: Math.max(0, best.route.path.durationS - direct.durationS),
+    };
+  }
+}

@@ -1,0 +1,33 @@
+export const BASEMAP_PALETTES = {
+  day: {
+    land: '#f1f3f5',
+    water: '#b5d6ea',
+    park: '#d6e8d2',
+    industry: '#e6e2ec',
+    building: '#dfe2e8',
+    rail: '#8d95a6',
+    street: '#ffffff',
+    highway: '#c3cde2',
+    casing: '#bcc4d1',
+    highwayCasing: '#8e9cba',
+    label: '#39435a',
+    place: '#232c44',
+    halo: '#ffffff',
+  },
+  night: {
+    land: '#0d1224',
+    water: '#0a2745',
+    park: '#0f2423',
+    industry: '#171a33',
+    building: '#1b2240',
+    rail: '#5b678c',
+    street: '#303c61',
+    highway: '#4a5b8c',
+    casing: '#070a16',
+    highwayCasing: '#070a16',
+    label: '#c3cce6',
+    place: '#e4e9f7',
+    halo: '#0a0e1d',
+  },
+};
+export type Appearance = keyof typeof BASEMAP_PALETTES;

@@ -1,0 +1,3 @@
+export * from './checkRoute';
+export * from './MeasuredRoute';
+export * from './scanRoute';

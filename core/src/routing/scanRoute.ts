@@ -1,0 +1,138 @@
+import {
+  boundsOf,
+  contains,
+  overlaps,
+  padBounds,
+  projectOnLine,
+  projectOnSegment,
+  between,
+  bearingDeg,
+  turnDeg,
+} from '../geometry';
+import { linesOf, type HazardIndex } from '../hazards';
+import type { Bounds, Hazard, LatLng } from '../model';
+import type { MeasuredRoute } from './MeasuredRoute';
+
+export const NEAR_ROUTE_M = 25;
+
+// Routes and hazards are cut from the same points, so only rounding parts them.
+const ON_ROAD_M = 0.25;
+// Less than this is only touching: the end of a stretch, or a spot at the trip's own end.
+const LEAST_PASSAGE_M = 0.6;
+const SEGMENTS_PER_LOOKUP = 16;
+
+/** One unbroken run of a route along a hazard. */
+export interface Passage {
+  hazard: Hazard;
+  startM: number;
+  endM: number;
+  /** The first and last segments of the route that it covers. */
+  firstIndex: number;
+  lastIndex: number;
+}
+
+export interface RouteScan {
+  /** In order along the route. */
+  passages: Passage[];
+  /** Within 25 m of the line but not on it. */
+  beside: Hazard[];
+  /** Where the route first comes closest to each hazard within 25 m. */
+  nearest: Map<Hazard, Passage>;
+}
+
+function liesOn(line: LatLng[], a: LatLng, b: LatLng, directed: boolean): boolean {
+  const middle = projectOnLine(between(a, b, 0.5), line);
+  if (middle.offM > ON_ROAD_M) return false;
+  if (projectOnLine(a, line).offM > ON_ROAD_M || projectOnLine(b, line).offM > ON_ROAD_M)
+    return false;
+  return (
+    !directed ||
+    Math.abs(turnDeg(bearingDeg(a, b), bearingDeg(line[middle.index], line[middle.index + 1]))) < 90
+  );
+}
+
+/** The part of one route segment that a hazard covers, as shares of the segment. */
+function coverage(
+  hazard: Hazard,
+  line: LatLng[],
+  a: LatLng,
+  b: LatLng,
+): [number, number] | undefined {
+  if (!liesOn(line, a, b, hazard.direction === 'forward')) return undefined;
+  if (!hazard.atPoint) return [0, 1];
+  const { index, share } = projectOnLine(hazard, line);
+  const spot = projectOnSegment(between(line[index], line[index + 1], share), a, b);
+  return spot.offM <= ON_ROAD_M ? [spot.share, spot.share] : undefined;
+}
+
+function addPassage(passages: Passage[], next: Passage): void {
+  const last = passages[passages.length - 1];
+  if (!last || next.startM - last.endM > LEAST_PASSAGE_M) passages.push(next);
+  else Object.assign(last, { endM: next.endM, lastIndex: next.lastIndex });
+}
+
+/** Finds the hazards that a route drives along or through, and those that it only passes close to. */
+export function scanRoute(
+  { path: { polyline }, alongM, lengthM }: MeasuredRoute,
+  index: HazardIndex,
+): RouteScan {
+  const runs = new Map<Hazard, Passage[]>();
+  const closest = new Map<Hazard, Passage & { offM: number }>();
+  const passageAt = (hazard: Hazard, at: number, from: number, to: number): Passage => {
+    const segmentM = alongM[at + 1] - alongM[at];
+    return {
+      hazard,
+      startM: alongM[at] + from * segmentM,
+      endM: alongM[at] + to * segmentM,
+      firstIndex: at,
+      lastIndex: at,
+    };
+  };
+
+  function scanPart(hazard: Hazard, first: number, points: LatLng[], bounds: Bounds): void {
+    if (contains(bounds, hazard)) {
+      const { index: at, share, offM } = projectOnLine(hazard, points);
+      if (offM <= NEAR_ROUTE_M && offM < (closest.get(hazard)?.offM ?? Infinity) - ON_ROAD_M) {
+        closest.set(hazard, { ...passageAt(hazard, first + at, share, share), offM });
+      }
+    }
+    for (const { points: line, bounds: lineBounds } of linesOf(hazard)) {
+      if (!overlaps(bounds, lineBounds)) continue;
+      const reach = padBounds(lineBounds, 1);
+      for (let at = 0; at < points.length - 1; at++) {
+        if (!contains(reach, points[at]) || !contains(reach, points[at + 1])) continue;
+        const covered = coverage(hazard, line, points[at], points[at + 1]);
+        if (!covered) continue;
+        const found = runs.get(hazard) ?? [];
+        runs.set(hazard, found);
+        found.push(passageAt(hazard, first + at, ...covered));
+      }
+    }
+  }
+
+  for (let first = 0; first < polyline.length - 1; first += SEGMENTS_PER_LOOKUP) {
+    const points = polyline.slice(first, first + SEGMENTS_PER_LOOKUP + 1);
+    const bounds = padBounds(boundsOf(points), NEAR_ROUTE_M);
+    for (const hazard of index.touching(bounds)) scanPart(hazard, first, points, bounds);
+  }
+
+  const passages: Passage[] = [];
+  for (const [hazard, parts] of runs) {
+    const joined: Passage[] = [];
+    for (const part of parts.sort((a, b) => a.startM - b.startM)) addPassage(joined, part);
+    const isReal = ({ startM, endM }: Passage) =>
+      hazard.atPoint
+        ? startM > LEAST_PASSAGE_M && endM < lengthM - LEAST_PASSAGE_M
+        : endM - startM > LEAST_PASSAGE_M;
+    passages.push(...joined.filter(isReal));
+  }
+  // With no road of its own, nothing shows that a hazard this close is on another one.
+  for (const [hazard, passage] of closest) if (!hazard.line) passages.push(passage);
+  passages.sort((a, b) => a.startM - b.startM);
+  const met = new Set(passages.map(({ hazard }) => hazard));
+  return {
+    passages,
+    beside: [...closest.keys()].filter(hazard => !met.has(hazard)),
+    nearest: closest,
+  };
+}

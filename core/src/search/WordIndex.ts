@@ -1,0 +1,63 @@
+import { Vocabulary } from './Vocabulary';
+
+/** What each kind of match costs. Any wrong letter costs more than several unfinished words. */
+const PENALTIES = [0, 1, 12, 13];
+const MAX_WORDS = 12;
+
+export interface WordHits {
+  /** The numbers of the items that match every typed word. */
+  items: number[];
+  /** By item number. */
+  penalties: Uint8Array;
+  /** Each known word that was matched, with the typed word that matched it. */
+  matched: Map<string, string>;
+}
+
+/** Finds items by their words, in any order, by prefix and with one wrong letter. */
+export class WordIndex {
+  private readonly postings = new Map<string, number[]>();
+  private vocabulary?: Vocabulary;
+  private size = 0;
+
+  /** Items are numbered from 0 in the order that they are added. */
+  add(words: string[]): void {
+    for (const word of words) {
+      const items = this.postings.get(word);
+      if (!items) this.postings.set(word, [this.size]);
+      else if (items[items.length - 1] !== this.size) items.push(this.size);
+    }
+    this.size++;
+    this.vocabulary = undefined;
+  }
+
+  /** Does ahead of time what the first search would have to. */
+  prepare(): Vocabulary {
+    return (this.vocabulary ??= new Vocabulary(this.postings.keys()));
+  }
+
+  /** `meaning` gives the whole word that a typed one may stand for. */
+  search(typedWords: string[], meaning: (typed: string) => string = typed => typed): WordHits {
+    const penalties = new Uint8Array(this.size);
+    const wordsMatched = new Uint8Array(this.size);
+    const matched = new Map<string, string>();
+    let items: number[] = [];
+    typedWords.slice(0, MAX_WORDS).forEach((typed, position) => {
+      const matches = this.prepare().matches(typed);
+      if (this.postings.has(meaning(typed))) matches.set(meaning(typed), 0);
+      items = [];
+      // Best kinds first, so an item is claimed by its best match.
+      for (const [word, kind] of [...matches].sort((a, b) => a[1] - b[1])) {
+        matched.set(word, typed);
+        const posting = this.postings.get(word)!;
+        for (let at = 0; at < posting.length; at++) {
+          const item = posting[at];
+          if (wordsMatched[item] !== position) continue;
+          wordsMatched[item]++;
+          penalties[item] += PENALTIES[kind];
+          items.push(item);
+        }
+      }
+    });
+    return { items, penalties, matched };
+  }
+}

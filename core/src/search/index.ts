@@ -1,0 +1,3 @@
+export * from './Vocabulary';
+export * from './words';
+export * from './WordIndex';
