@@ -26,8 +26,13 @@ export function cli(...args) {
   return stdout;
 }
 
-export async function serve(dataDir, env = {}) {
-  const child = spawn(process.execPath, [CLI, 'serve', '--data', dataDir, '--port', '0'], {
+export async function importDemoTown(dataDir) {
+  const server = await serve(join(dataDir, 'none'), {}, ['start', '--demo-data', dataDir]);
+  await server.stop();
+}
+
+export async function serve(dataDir, env = {}, command = ['serve']) {
+  const child = spawn(process.execPath, [CLI, ...command, '--data', dataDir, '--port', '0'], {
     env: { ...process.env, RATE_LIMIT_PER_MINUTE: '0', LOG_LEVEL: 'error', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -6,3 +6,5 @@ export * from './random';
 export * from './routing';
 export * from './search';
 export * from './basemap';
+export * from './docks';
+export * from './guidance';

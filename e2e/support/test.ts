@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { cli, hasRealData, realData, scratchDir, serve } from '../../test/product';
+import { cli, importDemoTown, hasRealData, realData, scratchDir, serve } from '../../test/product';
 
 /** A real backend, shared by a worker's tests. `load(dataDir, scratch)` imports its data. */
 export const backendFixture = load => [
@@ -22,6 +22,7 @@ export const test = base.extend({
     base.skip(!hasRealData, 'REAL_DATA_DIR holds no map extracts');
     cli('import', 'osm', realData('osm/melbourne-inner-north.osm.pbf'), '--data', dataDir);
   }),
+  demo: backendFixture(dataDir => importDemoTown(dataDir)),
   // An uncaught error in the app fails the test that met it.
   page: async ({ page }, provide) => {
     const errors = [];

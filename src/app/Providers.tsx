@@ -10,6 +10,9 @@ import { navigationRef } from '../shared/navigation';
 import { useIsDark } from '../shared/theme';
 import { navigationTheme, paperTheme } from '../shared/theme/libraryThemes';
 
+import { linking } from '../shared/device/linking';
+import { ErrorBoundary } from './ErrorBoundary';
+
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
     <Icon name={name as IconName} size={size} colour={color} />
@@ -28,13 +31,16 @@ export function Providers({ children }: { children: ReactNode }) {
       <SafeAreaProvider>
         <PaperProvider theme={themes.paper} settings={PAPER_SETTINGS}>
           <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-          <NavigationContainer
-            ref={navigationRef}
-            theme={themes.navigation}
-            documentTitle={DOCUMENT_TITLE}
-          >
-            {children}
-          </NavigationContainer>
+          <ErrorBoundary>
+            <NavigationContainer
+              ref={navigationRef}
+              theme={themes.navigation}
+              documentTitle={DOCUMENT_TITLE}
+              linking={linking}
+            >
+              {children}
+            </NavigationContainer>
+          </ErrorBoundary>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,12 +1,83 @@
-import type { Fix, LatLng } from '@truck-nav/core';
-import { create } from 'zustand';
+import { distanceM, type Fix, type LatLng } from '@truck-nav/core';
+import { AppState } from 'react-native';
+import { hasLocationPermission, promptForLocation, watchLocation } from '../shared/device/location';
+import type { LocationMode, Permission } from '../shared/device/locationTypes';
+import { createSaved } from './persistence';
+import { isUnderWay, useTripStore } from './tripStore';
+
+const SETTLED_STEP_M = 250;
 
 interface LocationState {
-  permission: 'unasked' | 'granted' | 'denied';
-  /** The newest fix. It changes every second, so select only what you need from it. */
+  permission: Permission;
+  /** Whether the driver has been through the system's prompt. */
+  asked: boolean;
+  /** The newest fix, real or simulated. It changes every second. */
   fix?: Fix;
-  /** Where the truck was last seen, kept across restarts. Never a simulated position. */
+  /** The real position, moved only in steps of 250 m, and kept across restarts. */
   lastKnown?: LatLng;
 }
 
-export const useLocationStore = create<LocationState>()(() => ({ permission: 'unasked' }));
+export const useLocationStore = createSaved<LocationState>(
+  { permission: 'unasked', asked: false },
+  { name: 'location', version: 1, fields: ['asked', 'lastKnown'] },
+);
+
+/** Roughly where the truck is, for counts and sorting. Undefined when location is off. */
+export const useRoughPosition = (): LatLng | undefined =>
+  useLocationStore(state => (state.permission === 'granted' ? state.lastKnown : undefined));
+
+/** Every fix enters here, from the device or from a preview drive. */
+export function receiveFix(fix: Fix, { simulated = false } = {}): void {
+  if (simulated) return useLocationStore.setState({ fix });
+  const { lastKnown } = useLocationStore.getState();
+  const moved = !lastKnown || distanceM(lastKnown, fix) > SETTLED_STEP_M;
+  useLocationStore.setState({
+    permission: 'granted',
+    ...(!useTripStore.getState().simulated && { fix }),
+    ...(moved && { lastKnown: { lat: fix.lat, lng: fix.lng } }),
+  });
+}
+
+let stopWatching: (() => void) | undefined;
+let newestWatch = 0;
+
+function modeNow(): LocationMode {
+  if (isUnderWay(useTripStore.getState())) return 'driving';
+  return AppState.currentState === 'background' ? 'resting' : 'browsing';
+}
+
+/** Checks permission, and starts the one watcher afresh. */
+async function rewatch(): Promise<void> {
+  const watch = ++newestWatch;
+  const allowed = await hasLocationPermission();
+  if (watch !== newestWatch) return;
+  stopWatching?.();
+  stopWatching = undefined;
+  const { asked } = useLocationStore.getState();
+  const onDenied = () =>
+    useLocationStore.setState({ permission: asked ? 'denied' : 'unasked', fix: undefined });
+  if (allowed === false || (allowed === undefined && !asked)) return onDenied();
+  if (allowed) useLocationStore.setState({ permission: 'granted' });
+  stopWatching = watchLocation(modeNow(), { onFix: receiveFix, onDenied });
+}
+
+export async function requestLocation(): Promise<void> {
+  await promptForLocation();
+  useLocationStore.setState({ asked: true });
+  await rewatch();
+}
+
+export function startLocation(): () => void {
+  void rewatch();
+  // Permission is changed in the system's settings, so the app has always been away when it changes.
+  const appState = AppState.addEventListener('change', () => void rewatch());
+  const unsubscribe = useTripStore.subscribe((trip, before) => {
+    if (before.simulated && !trip.simulated) useLocationStore.setState({ fix: undefined });
+    if (isUnderWay(trip) !== isUnderWay(before)) void rewatch();
+  });
+  return () => {
+    appState.remove();
+    unsubscribe();
+    stopWatching?.();
+  };
+}

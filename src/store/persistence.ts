@@ -1,11 +1,58 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
-/** Options for zustand's `persist`. Raise `version` and add a migration when the saved shape changes. */
-export function savedAs<State, Saved>(
-  name: string,
-  version: number,
-  partialize: (state: State) => Saved,
-): PersistOptions<State, Saved> {
-  return { name, version, partialize, storage: createJSONStorage(() => AsyncStorage) };
+/** The names of the stores whose last save failed, and of those that could not be read. */
+export const useStorageFaults = create<{ unsaved: string[] }>()(() => ({ unsaved: [] }));
+
+const loads: Promise<void>[] = [];
+
+export function whenStoresLoaded(): Promise<unknown> {
+  return Promise.all(loads);
+}
+
+interface Saving<State> {
+  name: string;
+  /** Raise it, and add a migration here, when the saved fields change. */
+  version: number;
+  fields: (keyof State)[];
+}
+
+function noteOutcome(name: string, saved: boolean): void {
+  useStorageFaults.setState(({ unsaved }) => ({
+    unsaved: [...unsaved.filter(other => other !== name), ...(saved ? [] : [name])],
+  }));
+}
+
+/**
+ * A store whose named fields outlast a restart. zustand's own `persist` writes on every change of
+ * any field and drops a failed write, where this writes only when a saved field changes, and reports.
+ */
+export function createSaved<State extends object>(
+  initial: State,
+  { name, version, fields }: Saving<State>,
+): UseBoundStore<StoreApi<State>> {
+  const store = create<State>()(() => initial);
+  const savedPart = (state: State) =>
+    Object.fromEntries(fields.map(field => [field, state[field]]));
+
+  async function load() {
+    const text = await AsyncStorage.getItem(name);
+    if (text) store.setState((JSON.parse(text) as { state: Partial<State> }).state);
+  }
+  function saveChanges() {
+    store.subscribe((state, previous) => {
+      if (shallow(savedPart(state), savedPart(previous))) return;
+      AsyncStorage.setItem(name, JSON.stringify({ version, state: savedPart(state) })).then(
+        () => noteOutcome(name, true),
+        () => noteOutcome(name, false),
+      );
+    });
+  }
+  loads.push(
+    load()
+      .catch(() => noteOutcome(name, false))
+      .then(saveChanges),
+  );
+  return store;
 }

@@ -1,22 +1,16 @@
 import type { TruckProfile } from '@truck-nav/core';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { savedAs } from './persistence';
+import { createSaved } from './persistence';
 
-interface ProfileState {
-  profile?: TruckProfile;
-}
-
-export const useProfileStore = create<ProfileState>()(
-  persist(
-    (): ProfileState => ({}),
-    savedAs('profile', 1, ({ profile }) => ({ profile })),
-  ),
+export const useProfileStore = createSaved<{ profile?: TruckProfile }>(
+  {},
+  { name: 'profile', version: 1, fields: ['profile'] },
 );
 
-/** For screens that are shown only once a profile exists. */
-export function useTruck(): TruckProfile {
-  const profile = useProfileStore(state => state.profile);
-  if (!profile) throw new Error('This screen needs a truck profile');
+function required(profile?: TruckProfile): TruckProfile {
+  if (!profile) throw new Error('This needs a truck profile');
   return profile;
 }
+
+/** For screens that are shown only once a profile exists. */
+export const useTruck = (): TruckProfile => required(useProfileStore(state => state.profile));
+export const currentTruck = (): TruckProfile => required(useProfileStore.getState().profile);

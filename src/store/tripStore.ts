@@ -27,6 +27,8 @@ export interface Trip {
   choices: Route[];
   /** The chosen route, which the map draws and guidance follows. */
   route?: Route;
+  /** Where `route` goes, which differs from `destination` after a failed request. */
+  routeTo?: Waypoint;
   /** Why the last request gave no route. The previous route is kept. */
   failure?: RouteFailure;
   /** Blocked hazards that the driver has been shown and has accepted. */
@@ -49,8 +51,10 @@ export function isUnderWay({ phase }: Trip): boolean {
   return phase === 'guiding' || phase === 'rerouting';
 }
 
-export function setDestination(destination: Waypoint): void {
-  useTripStore.setState({ destination });
+/** Choosing a new end during guidance ends that trip. */
+export function setTripEnds(ends: Pick<Trip, 'origin' | 'destination'>): void {
+  if (isUnderWay(useTripStore.getState())) endTrip();
+  useTripStore.setState(ends);
 }
 
 export function avoidHazard(hazard: Hazard): void {
@@ -68,7 +72,7 @@ export function stopAvoiding(hazardId: string): void {
 }
 
 export function beginGuidance(start: Pick<Trip, 'confirmedHazardIds' | 'simulated'>): void {
-  useTripStore.setState({ ...start, phase: 'guiding', failure: undefined });
+  useTripStore.setState({ ...start, phase: 'guiding', failure: undefined, departAtMs: undefined });
 }
 
 export function endTrip(): void {

@@ -49,13 +49,11 @@ export class Roads {
   }
 
   within(bounds: Bounds): Road[] {
-    return this.select
-      .all(bounds)
-      .map(({ id, traits, line }) => ({
-        id,
-        ...(JSON.parse(traits) as RoadTraits),
-        points: decodeLine(line),
-      }));
+    return this.select.all(bounds).map(({ id, traits, line }) => ({
+      id,
+      ...(JSON.parse(traits) as RoadTraits),
+      points: decodeLine(line),
+    }));
   }
 
   close(): void {

@@ -124,7 +124,10 @@ export class Engine {
   /** The best path and then its alternatives, or none if no road connects the points. */
   async paths(request: PathRequest): Promise<Path[]> {
     try {
-      const reply = (await this.actor.route(toQuery(request))) as { trip: EngineTrip; alternates?: { trip: EngineTrip }[] };
+      const reply = (await this.actor.route(toQuery(request))) as {
+        trip: EngineTrip;
+        alternates?: { trip: EngineTrip }[];
+      };
       return [reply, ...(reply.alternates ?? [])].map(({ trip }) => toPath(trip));
     } catch (error) {
       if (NO_PATH_CODES.includes((error as { code: number }).code)) return [];

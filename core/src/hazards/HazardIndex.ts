@@ -1,72 +1,154 @@
-import { boundsAround, contains, distanceM, overlaps } from '../geometry';
-import type { Bounds, Hazard, LatLng } from '../model';
+import { METRES_PER_DEGREE } from '../geometry';
+import type { Bounds, Hazard, Status, Truck } from '../model';
+import { classify, rulesKey } from './classify';
 
-const CELL_DEG = 0.1;
-const cellOf = (degrees: number): number => Math.floor(degrees / CELL_DEG);
-const extentOf = (hazard: Hazard): Bounds => boundsAround(hazard, hazard.reachM ?? 0);
+const CELLS_PER_DEGREE = 10;
+// A degree of longitude is never shorter than this in Australia.
+const LEAST_METRES_PER_DEGREE_LNG = METRES_PER_DEGREE * 0.7;
 
-function cellKeys({ west, south, east, north }: Bounds): number[] {
-  const keys: number[] = [];
-  for (let row = cellOf(south); row <= cellOf(north); row++) {
-    for (let column = cellOf(west); column <= cellOf(east); column++)
-      keys.push(row * 10_000 + column);
-  }
-  return keys;
+export interface IndexedHazard extends Bounds {
+  hazard: Hazard;
+  lat: number;
+  lng: number;
+  minor: boolean;
+  /** Hazards of one kind have the same rules, so one of them is classified for all. */
+  kind: number;
 }
+
+interface Cell {
+  row: number;
+  column: number;
+  /** Those whose marker is here. */
+  own: IndexedHazard[];
+  /** Those whose road reaches in from another cell. */
+  reaching: IndexedHazard[];
+}
+
+const cellOf = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
+const keyOf = (row: number, column: number): number => row * 10_000 + column;
 
 /** Hazards by id and by place. */
 export class HazardIndex {
-  private readonly byId = new Map<string, Hazard>();
-  private readonly cells = new Map<number, Set<Hazard>>();
+  private readonly byId = new Map<string, IndexedHazard>();
+  private readonly cells = new Map<number, Cell>();
+  private readonly kindNumbers = new Map<string, number>();
+  private readonly kinds: Hazard[] = [];
+  private judged?: { truck: Truck; atMs: number; statuses: (Status | undefined)[] };
 
   get size(): number {
     return this.byId.size;
   }
 
   get(id: string): Hazard | undefined {
-    return this.byId.get(id);
+    return this.byId.get(id)?.hazard;
   }
 
-  all(): Iterable<Hazard> {
-    return this.byId.values();
+  get kindCount(): number {
+    return this.kinds.length;
+  }
+
+  /** The hazard must be in the index. */
+  kindOf({ id }: Hazard): number {
+    return this.byId.get(id)!.kind;
+  }
+
+  *all(): Iterable<Hazard> {
+    for (const { hazard } of this.byId.values()) yield hazard;
   }
 
   /** Adds a hazard, or replaces the one with its id. */
   put(hazard: Hazard): void {
     this.remove(hazard.id);
-    this.byId.set(hazard.id, hazard);
-    for (const key of cellKeys(extentOf(hazard))) {
-      this.cells.set(key, (this.cells.get(key) ?? new Set<Hazard>()).add(hazard));
-    }
+    const { lat, lng, reachM = 0 } = hazard;
+    const key = rulesKey(hazard);
+    const kind = this.kindNumbers.get(key) ?? this.kinds.push(hazard) - 1;
+    this.kindNumbers.set(key, kind);
+    const reachLat = reachM / METRES_PER_DEGREE;
+    const reachLng = reachM / LEAST_METRES_PER_DEGREE_LNG;
+    const entry = {
+      hazard,
+      lat,
+      lng,
+      kind,
+      minor: hazard.minor === true,
+      west: lng - reachLng,
+      east: lng + reachLng,
+      south: lat - reachLat,
+      north: lat + reachLat,
+    };
+    this.byId.set(hazard.id, entry);
+    this.eachListFor(entry, list => list.push(entry));
   }
 
   remove(id: string): void {
-    const hazard = this.byId.get(id);
-    if (!hazard) return;
+    const entry = this.byId.get(id);
+    if (!entry) return;
     this.byId.delete(id);
-    for (const key of cellKeys(extentOf(hazard))) this.cells.get(key)?.delete(hazard);
+    this.eachListFor(entry, list => list.splice(list.indexOf(entry), 1));
+  }
+
+  /** Gives the status of each kind for this truck and time, classifying it when it is first asked for. */
+  judge(truck: Truck, atMs: number): (kind: number) => Status {
+    if (this.judged?.truck !== truck || this.judged.atMs !== atMs)
+      this.judged = { truck, atMs, statuses: new Array(this.kinds.length) };
+    const { statuses } = this.judged;
+    return kind => (statuses[kind] ??= classify(this.kinds[kind], truck, atMs).status);
+  }
+
+  /** The hazards of each cell that overlaps the bounds, so some lie just outside. */
+  around(bounds: Bounds): IndexedHazard[][] {
+    return this.cellsIn(bounds).map(cell => cell.own);
   }
 
   /** Hazards whose road may enter the bounds, wherever their marker is. */
-  touching(bounds: Bounds): Hazard[] {
+  touching(bounds: Bounds): Set<Hazard> {
+    const { west, south, east, north } = bounds;
     const found = new Set<Hazard>();
-    for (const key of cellKeys(bounds)) {
-      this.cells
-        .get(key)
-        ?.forEach(hazard => overlaps(bounds, extentOf(hazard)) && found.add(hazard));
+    for (const { own, reaching } of this.cellsIn(bounds)) {
+      for (const list of [own, reaching]) {
+        for (let at = 0; at < list.length; at++) {
+          const entry = list[at];
+          if (
+            entry.south <= north &&
+            entry.north >= south &&
+            entry.west <= east &&
+            entry.east >= west
+          )
+            found.add(entry.hazard);
+        }
+      }
     }
-    return [...found];
+    return found;
   }
 
-  /** Hazards whose marker is inside the bounds. */
-  within(bounds: Bounds): Hazard[] {
-    return this.touching(bounds).filter(hazard => contains(bounds, hazard));
-  }
-
-  /** Hazards whose marker is inside the circle. */
-  near(point: LatLng, radiusM: number): Hazard[] {
-    return this.touching(boundsAround(point, radiusM)).filter(
-      hazard => distanceM(point, hazard) <= radiusM,
+  private cellsIn(bounds: Bounds): Cell[] {
+    const [south, north, west, east] = [bounds.south, bounds.north, bounds.west, bounds.east].map(
+      cellOf,
     );
+    if ((north - south + 1) * (east - west + 1) > this.cells.size) {
+      return [...this.cells.values()].filter(
+        ({ row, column }) => row >= south && row <= north && column >= west && column <= east,
+      );
+    }
+    const found: Cell[] = [];
+    for (let row = south; row <= north; row++) {
+      for (let column = west; column <= east; column++) {
+        const cell = this.cells.get(keyOf(row, column));
+        if (cell) found.push(cell);
+      }
+    }
+    return found;
+  }
+
+  private eachListFor(entry: IndexedHazard, visit: (list: IndexedHazard[]) => void): void {
+    const home = keyOf(cellOf(entry.lat), cellOf(entry.lng));
+    for (let row = cellOf(entry.south); row <= cellOf(entry.north); row++) {
+      for (let column = cellOf(entry.west); column <= cellOf(entry.east); column++) {
+        const key = keyOf(row, column);
+        const cell = this.cells.get(key) ?? { row, column, own: [], reaching: [] };
+        this.cells.set(key, cell);
+        visit(key === home ? cell.own : cell.reaching);
+      }
+    }
   }
 }

@@ -113,3 +113,19 @@ export function classify(hazard: Hazard, truck: Truck, atMs: number): Classifica
   }
   return { status: worst.status, reason: { kind: 'limit', check: worst }, checks };
 }
+
+/** The same for any two hazards that `classify` cannot tell apart. */
+export function rulesKey(hazard: Hazard): string {
+  const {
+    type,
+    clearanceM,
+    widthLimitM,
+    massLimitT,
+    lengthLimitM,
+    exemption,
+    suspect,
+    restrictedHours,
+  } = hazard;
+  const curfew = restrictedHours ? timezoneOf(hazard) + JSON.stringify(restrictedHours) : '';
+  return `${type}|${clearanceM}|${widthLimitM}|${massLimitT}|${lengthLimitM}|${exemption}|${suspect}|${curfew}`;
+}

@@ -2,3 +2,5 @@ export * from './classify';
 export * from './HazardIndex';
 export * from './limits';
 export * from './hazardLines';
+export * from './nearby';
+export * from './viewHazards';

@@ -35,3 +35,11 @@ export class MeasuredRoute<Path extends Drivable = Drivable> {
     return bearingDeg(this.pointAt(metres - spanM), this.pointAt(metres + spanM));
   }
 }
+
+const measuredRoutes = new WeakMap<Route, MeasuredRoute<Route>>();
+
+/** Measures a route once, however many parts of the app ask. */
+export function measured(route: Route): MeasuredRoute<Route> {
+  if (!measuredRoutes.has(route)) measuredRoutes.set(route, new MeasuredRoute(route));
+  return measuredRoutes.get(route)!;
+}

@@ -1,1 +1,4 @@
+export { RoadWarning } from './components/Alerts';
+export { ResumePrompt } from './components/ResumePrompt';
 export { NavigationScreen } from './screens/NavigationScreen';
+export { startGuidance, startRoadWatch } from './utils/services';

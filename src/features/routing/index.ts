@@ -1,2 +1,2 @@
-export { RoutePlannerScreen } from './screens/RoutePlannerScreen';
 export { planRoutes } from './api/planRoutes';
+export { RoutePlannerScreen } from './screens/RoutePlannerScreen';

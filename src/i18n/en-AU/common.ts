@@ -20,6 +20,10 @@ export const common = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  allDay: '24 hours',
+  shift: '{{open}} – {{close}}',
+  overnight: '{{open}} – {{close}} next day',
+  today: '{{day}} (today)',
   am: '{{time}} am',
   pm: '{{time}} pm',
 } as const;

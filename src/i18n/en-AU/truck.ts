@@ -1,1 +1,34 @@
-export const truck = {} as const;
+export const truck = {
+  setUp: 'Set up your truck',
+  intro: 'Enter it once. Every bridge, wire and load limit is then checked against it.',
+  profile: 'Truck profile',
+  presetsTitle: 'Start from a common truck, then check the figures',
+  presets: {
+    rigid: 'Rigid',
+    semi: 'Semi',
+    bDouble: 'B-double',
+    carrier: 'Livestock or car carrier',
+  },
+  name: 'Name (optional)',
+  measures: {
+    heightM: 'Height',
+    widthM: 'Width',
+    massT: 'Gross mass',
+    lengthM: 'Length',
+    tightMarginHeightM: 'Height margin',
+    tightMarginWidthM: 'Width margin',
+  },
+  field: '{{measure}} ({{unit}})',
+  optionalField: '{{measure}} ({{unit}}, optional)',
+  outOfRange: '{{measure}} must be {{min}}–{{max}} {{unit}}',
+  tooPrecise: '{{measure}} can have at most 2 decimals',
+  marginsTitle: 'Tight margin',
+  marginsHelp: 'A gap with less than this to spare is marked tight.',
+  signsPrevail:
+    'Road signs always prevail. Approved networks and permit conditions are not checked.',
+  save: 'Save',
+  discardTitle: 'Discard your changes?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  badge: 'Your truck: {{size}}. Edit',
+} as const;

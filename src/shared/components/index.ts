@@ -12,3 +12,7 @@ export * from './SearchField';
 export * from './StatusBadge';
 export * from './Text';
 export * from './Touchable';
+export * from './ChipBar';
+export * from './WeeklyHours';
+export * from './Wrap';
+export * from './ManeuverIcon';

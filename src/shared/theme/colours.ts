@@ -81,3 +81,6 @@ export const DARK: Colours = {
     info: { fill: '#00bfff', onFill: '#04121f', tint: '#0f3460', text: '#6fd8ff' },
   },
 };
+
+/** Road signs look the same by day and night. */
+export const SIGN = { plate: '#ffffff', ink: '#000000', guide: '#00693c' };

@@ -1,5 +1,126 @@
-import { Screen } from '../../../shared/components';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  MAX_QUERY_LENGTH,
+  NO_DOCK_FILTERS,
+  distanceM,
+  type Dock,
+  type DockFilters,
+} from '@truck-nav/core';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Screen, SearchField, Text, Wrap } from '../../../shared/components';
+import { SPACE, TARGET } from '../../../shared/theme';
+import { useRoughPosition } from '../../../store/locationStore';
+import { DataNotices } from '../../sync';
+import { DockRow } from '../components/DockRow';
+import { FilterBar } from '../components/FilterBar';
+import { NoDocks } from '../components/NoDocks';
+import { useDockSearch } from '../hooks/useDockSearch';
+
+const RESORT_AFTER_M = 1000;
 
 export function DockDirectoryScreen() {
-  return <Screen title="DockDirectory">{null}</Screen>;
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Dock>>(null);
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState(NO_DOCK_FILTERS);
+  const [showsUnknown, setShowsUnknown] = useState(false);
+
+  // The order is fixed while the driver looks at it, so rows do not move under a finger.
+  const position = useRoughPosition();
+  const [sortedFrom, setSortedFrom] = useState(position);
+  const isFocused = useIsFocused();
+  if (sortedFrom !== position && (!isFocused || !sortedFrom || !position)) setSortedFrom(position);
+  const hasMoved = position && sortedFrom && distanceM(position, sortedFrom) > RESORT_AFTER_M;
+
+  const results = useDockSearch(text, sortedFrom, filters);
+  const docks = useMemo(
+    () => (showsUnknown ? results?.docks.concat(results.unknownHours) : results?.docks),
+    [results, showsUnknown],
+  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filters]);
+
+  function change(next: Partial<DockFilters>) {
+    setFilters({ ...filters, ...next });
+    setShowsUnknown(false);
+  }
+
+  const isFiltered =
+    filters.openNow || filters.fits || filters.categories.length + filters.states.length > 0;
+  const unknownCount = showsUnknown ? 0 : (results?.unknownHours.length ?? 0);
+  return (
+    <Screen inTabs>
+      <View style={styles.controls}>
+        <SearchField
+          label={t('docks.search')}
+          maxLength={MAX_QUERY_LENGTH}
+          value={text}
+          onChangeText={setText}
+        />
+        <FilterBar filters={filters} onChange={change} />
+      </View>
+      <FlashList
+        ref={list}
+        role={docks?.length ? 'list' : undefined}
+        data={docks}
+        extraData={results?.matched}
+        keyExtractor={dock => dock.id}
+        renderItem={({ item }) => <DockRow dock={item} matched={results?.matched} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <DataNotices />
+            <Wrap rowGap={0} style={styles.count}>
+              <Text variant="label" muted aria-live="polite">
+                {t(sortedFrom ? 'docks.nearestFirst' : 'docks.byName', {
+                  docks: t('docks.count', { count: docks?.length ?? 0 }),
+                })}
+              </Text>
+              {isFiltered && (
+                <Button
+                  kind="plain"
+                  label={t('docks.clearFilters')}
+                  onPress={() => change(NO_DOCK_FILTERS)}
+                />
+              )}
+              {hasMoved && (
+                <Button
+                  kind="plain"
+                  label={t('docks.resort')}
+                  onPress={() => setSortedFrom(position)}
+                />
+              )}
+            </Wrap>
+          </View>
+        }
+        ListEmptyComponent={<NoDocks emptiedBy={results?.emptiedBy} onChange={change} />}
+        ListFooterComponent={
+          unknownCount > 0 ? (
+            <Button
+              kind="secondary"
+              label={t('docks.unknownHours', { total: unknownCount })}
+              onPress={() => setShowsUnknown(true)}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+  },
+  list: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  summary: { gap: SPACE.xs },
+  count: { justifyContent: 'space-between', minHeight: TARGET.normal },
+});

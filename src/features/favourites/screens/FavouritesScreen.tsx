@@ -1,5 +1,101 @@
-import { Screen } from '../../../shared/components';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Button, EmptyState, Fill, Icon, Panel, Screen, Text } from '../../../shared/components';
+import { goTo } from '../../../shared/navigation';
+import { RADIUS, SPACE, STATUS_FILLS, themedStyles } from '../../../shared/theme';
+import {
+  addFavourite,
+  removeFavourite,
+  useFavouritesStore,
+  type SavedDock,
+} from '../../../store/favouritesStore';
+import { DockRow, useDock } from '../../docks';
+
+function RemoveAction() {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={useStyles().action}>
+      <Icon name="delete" colour={STATUS_FILLS.blocked.onFill} />
+      <Text variant="label" colour={STATUS_FILLS.blocked.onFill}>
+        {t('favourites.remove')}
+      </Text>
+    </View>
+  );
+}
+const renderRemove = () => <RemoveAction />;
+
+function FavouriteRow({ saved, onRemove }: { saved: SavedDock; onRemove(): void }) {
+  const { dock = saved.dock, isWithdrawn } = useDock(saved.dockId);
+  // The list reuses rows, and a reused one must not start open.
+  return (
+    <Swipeable
+      key={saved.dockId}
+      renderRightActions={renderRemove}
+      rightThreshold={80}
+      onSwipeableOpen={onRemove}
+    >
+      <DockRow dock={dock} isWithdrawn={isWithdrawn} onRemove={onRemove} />
+    </Swipeable>
+  );
+}
 
 export function FavouritesScreen() {
-  return <Screen title="Favourites">{null}</Screen>;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const favourites = useFavouritesStore(state => state.favourites);
+  const [removed, setRemoved] = useState<SavedDock>();
+  const remove = (saved: SavedDock) => {
+    removeFavourite(saved.dockId);
+    setRemoved(saved);
+  };
+  return (
+    <Screen inTabs title={t('common.tabs.Favourites')}>
+      <FlashList
+        role={favourites.length > 0 ? 'list' : undefined}
+        data={favourites}
+        keyExtractor={saved => saved.dockId}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <FavouriteRow saved={item} onRemove={() => remove(item)} />}
+        ListEmptyComponent={
+          <EmptyState icon="star-outline" title={t('favourites.empty')}>
+            <Button
+              kind="secondary"
+              label={t('favourites.browse')}
+              onPress={() => goTo('Tabs', { screen: 'Docks' })}
+            />
+          </EmptyState>
+        }
+      />
+      {removed && !favourites.some(({ dockId }) => dockId === removed.dockId) && (
+        <Panel role="status" aria-live="polite" style={styles.undo}>
+          <Fill>
+            <Text variant="label">{t('favourites.removed', { name: removed.dock.name })}</Text>
+          </Fill>
+          <Button
+            kind="plain"
+            label={t('favourites.undo')}
+            onPress={() => addFavourite(removed.dock, removed.addedAt)}
+          />
+        </Panel>
+      )}
+    </Screen>
+  );
 }
+
+const useStyles = themedStyles(() => ({
+  list: { paddingHorizontal: SPACE.md },
+  action: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACE.lg,
+    marginBottom: SPACE.sm,
+    borderRadius: RADIUS.md,
+    backgroundColor: STATUS_FILLS.blocked.fill,
+  },
+  undo: { flexDirection: 'row', alignItems: 'center', margin: SPACE.md, paddingLeft: SPACE.md },
+}));

@@ -1,5 +1,151 @@
-import { Screen } from '../../../shared/components';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { AUSTRALIA, type LatLng } from '@truck-nav/core';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Fill, IconButton, Notice, Row, Screen } from '../../../shared/components';
+import { useSize } from '../../../shared/hooks/useSize';
+import { NO_PADDING, canDrawMap, type CameraTarget, type MapHandle } from '../../../shared/map';
+import { goTo, type TabParams } from '../../../shared/navigation';
+import { MAX_CONTENT_WIDTH, SPACE } from '../../../shared/theme';
+import { useDockStore } from '../../../store/dockStore';
+import { useLocationStore, useRoughPosition } from '../../../store/locationStore';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { isUnderWay, useTripStore } from '../../../store/tripStore';
+import { VehicleBadge } from '../../truck';
+import { HazardList } from '../components/HazardList';
+import { HazardMap } from '../components/HazardMap';
+import { MapHeader } from '../components/MapHeader';
+import { PinMenu } from '../components/PinMenu';
+import { TruckDot } from '../components/TruckDot';
+import { useCoverage } from '../hooks/useCoverage';
 
-export function MapScreen() {
-  return <Screen title="Map">{null}</Screen>;
+const [TRUCK_ZOOM, DOCK_ZOOM, FLY_MS] = [14, 16, 700];
+// Data that spans less than this would be lost on a map of the whole country.
+const SMALL_COVERAGE_DEG = 3;
+
+function NoMap() {
+  const { t } = useTranslation();
+  return (
+    <Screen inTabs>
+      <View style={styles.header}>
+        <MapHeader />
+        <Notice text={t('map.noToken')} />
+      </View>
+      <HazardList />
+    </Screen>
+  );
 }
+
+export function MapScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Map'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const camera = useRef<MapHandle>(null);
+  const [header, onHeaderLayout] = useSize();
+  const [pin, setPin] = useState<LatLng>();
+  const [sawCoverage, setSawCoverage] = useState(false);
+  const position = useRoughPosition();
+  const { bounds: coverage, isOutside } = useCoverage();
+  const route = useTripStore(trip => trip.route);
+  const hasPosition = position !== undefined;
+  const isLaidOut = header.height > 0;
+
+  const show = (target: CameraTarget, durationMs = FLY_MS) =>
+    camera.current?.move(target, {
+      durationMs,
+      padding: { top: header.height + insets.top, bottom: 80, left: SPACE.sm, right: SPACE.sm },
+    });
+  const showTruck = (durationMs?: number) =>
+    position &&
+    show({ centre: useLocationStore.getState().fix ?? position, zoom: TRUCK_ZOOM }, durationMs);
+  const showStart = useEffectEvent(() => {
+    const dock = params?.dockId ? useDockStore.getState().docks.get(params.dockId) : undefined;
+    if (dock) useSettingsStore.setState({ showDocks: true });
+    if (dock) show({ centre: dock, zoom: DOCK_ZOOM }, 0);
+    else if (position) showTruck(0);
+    else show({ bounds: AUSTRALIA }, 0);
+  });
+  useEffect(() => showStart(), [hasPosition, isLaidOut, params]);
+  if (!canDrawMap) return <NoMap />;
+
+  const offersCoverage =
+    coverage &&
+    !sawCoverage &&
+    (isOutside || (!position && coverage.east - coverage.west < SMALL_COVERAGE_DEG));
+  return (
+    <Fill>
+      <HazardMap camera={camera} docks route={route} clearance={NO_PADDING} onLongPress={setPin}>
+        <TruckDot />
+      </HazardMap>
+      <View
+        style={[
+          styles.chrome,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <View onLayout={onHeaderLayout} style={styles.header}>
+          <MapHeader />
+        </View>
+        <View style={styles.footer}>
+          {offersCoverage && (
+            <Notice
+              solid
+              icon="map-search"
+              text={t(isOutside ? 'map.outside' : 'map.showCoverage')}
+              detail={isOutside ? t('map.showCoverage') : undefined}
+              onPress={() => {
+                setSawCoverage(true);
+                show({ bounds: coverage });
+              }}
+            />
+          )}
+          {route && (
+            <Notice
+              solid
+              icon="directions"
+              text={t('map.backToRoute', { label: route.destination.label })}
+              onPress={() =>
+                goTo(isUnderWay(useTripStore.getState()) ? 'Navigation' : 'RoutePlanner')
+              }
+            />
+          )}
+          <Row style={styles.controls}>
+            <VehicleBadge />
+            {position && (
+              <IconButton
+                floating
+                large
+                icon="crosshairs-gps"
+                label={t('map.myLocation')}
+                onPress={() => {
+                  setSawCoverage(false);
+                  showTruck();
+                }}
+              />
+            )}
+          </Row>
+        </View>
+      </View>
+      {pin && <PinMenu at={pin} onClose={() => setPin(undefined)} />}
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  chrome: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  header: {
+    gap: 6,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.md,
+    maxWidth: MAX_CONTENT_WIDTH,
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.xxl,
+    pointerEvents: 'box-none',
+  },
+  controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+});

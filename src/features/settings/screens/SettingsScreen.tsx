@@ -1,5 +1,77 @@
-import { Screen } from '../../../shared/components';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { Switch } from 'react-native-paper';
+import { Button, Card, Icon, ListRow, Notice, Screen } from '../../../shared/components';
+import { formatDate, formatMetres } from '../../../shared/format';
+import { goTo } from '../../../shared/navigation';
+import { useTruck } from '../../../store/profileStore';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { useSyncStore } from '../../../store/syncStore';
+import { DataNotices, syncNow } from '../../sync';
+import { LocationNotice, truckSize } from '../../truck';
+
+const CHEVRON = <Icon name="chevron-right" />;
 
 export function SettingsScreen() {
-  return <Screen title="Settings">{null}</Screen>;
+  const { t } = useTranslation();
+  const truck = useTruck();
+  const { status, lastSyncAt } = useSyncStore();
+  const analytics = useSettingsStore(state => state.analytics);
+  const margins = t('settings.margins', {
+    height: formatMetres(truck.tightMarginHeightM),
+    width: formatMetres(truck.tightMarginWidthM),
+  });
+  const lastSync = lastSyncAt
+    ? t('settings.lastSync', {
+        date: formatDate(lastSyncAt),
+        time: moment(lastSyncAt).format('h:mm a'),
+      })
+    : t('settings.neverSynced');
+  return (
+    <Screen scroll inTabs title={t('common.tabs.Settings')}>
+      <Card>
+        <ListRow
+          icon="truck"
+          title={truck.name ?? t('settings.yourTruck')}
+          detail={`${truckSize(truck)}\n${margins}`}
+          trailing={CHEVRON}
+          onPress={() => goTo('TruckProfile')}
+        />
+        <ListRow icon="ruler" title={t('settings.units')} detail={t('settings.metric')} />
+      </Card>
+      <LocationNotice text={t('location.off')} />
+      <Card>
+        <ListRow icon="database-sync" title={t('settings.data')} detail={lastSync} />
+        {status === 'error' && <Notice tone="blocked" text={t('settings.syncFailed')} />}
+        <DataNotices />
+        <Button
+          kind="secondary"
+          icon="sync"
+          label={t('settings.syncNow')}
+          busy={status === 'syncing'}
+          onPress={syncNow}
+        />
+      </Card>
+      <Card>
+        <ListRow
+          icon="chart-box"
+          title={t('settings.analytics')}
+          detail={t('settings.analyticsHelp')}
+          trailing={
+            <Switch
+              accessibilityLabel={t('settings.analytics')}
+              value={analytics}
+              onValueChange={value => useSettingsStore.setState({ analytics: value })}
+            />
+          }
+        />
+        <ListRow
+          icon="information"
+          title={t('settings.about')}
+          trailing={CHEVRON}
+          onPress={() => goTo('About')}
+        />
+      </Card>
+    </Screen>
+  );
 }

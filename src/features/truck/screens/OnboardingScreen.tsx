@@ -1,5 +1,27 @@
-import { Screen } from '../../../shared/components';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Screen, Text } from '../../../shared/components';
+import { useProfileStore } from '../../../store/profileStore';
+import { explainLocation } from '../components/LocationPrompt';
+import { SizeFields } from '../components/SizeFields';
+import { useTruckForm } from '../hooks/useTruckForm';
+import { toProfile } from '../utils/truckForm';
 
 export function OnboardingScreen() {
-  return <Screen title="Onboarding">{null}</Screen>;
+  const { t } = useTranslation();
+  const form = useTruckForm();
+  const save = form.handleSubmit(values => {
+    useProfileStore.setState({ profile: toProfile(values) });
+    explainLocation();
+  });
+  return (
+    <Screen
+      scroll
+      title={t('truck.setUp')}
+      footer={<Button large label={t('truck.save')} onPress={() => void save()} />}
+    >
+      <Text>{t('truck.intro')}</Text>
+      <SizeFields form={form} />
+      <Notice icon="sign-caution" text={t('truck.signsPrevail')} />
+    </Screen>
+  );
 }

@@ -1,0 +1,3 @@
+export * from './DockDirectory';
+export * from './dockFit';
+export * from './opening';

@@ -1,0 +1,48 @@
+import { GENERAL_ACCESS, type Truck } from '../model';
+import { needsConfirming, type JudgedHazard } from '../routing';
+
+export const ALERTS = {
+  firstM: 1000,
+  finalM: 300,
+  beforeTurnOffM: 200,
+  unmeasuredWiresGapMs: 10 * 60_000,
+};
+
+/** A point on the route from which a hazard is to be announced. */
+export interface Cue {
+  key: string;
+  fromM: number;
+  /** Past here there is nothing left to warn of. */
+  untilM: number;
+  judged: JudgedHazard;
+  stage: 'first' | 'final' | 'turn_off';
+}
+
+function isSpoken(judged: JudgedHazard, truck: Truck): boolean {
+  const { status } = judged.classification;
+  return (
+    status === 'tight' ||
+    needsConfirming(judged) ||
+    (status === 'unknown' && truck.heightM > GENERAL_ACCESS.heightM)
+  );
+}
+
+/** In the order that they fall due. */
+export function cuesFor(hazards: JudgedHazard[], truck: Truck): Cue[] {
+  const cues: Cue[] = [];
+  for (const judged of hazards.filter(each => isSpoken(each, truck))) {
+    const { id, alongM, endM = alongM, turnOffM } = judged.hazard;
+    const { status } = judged.classification;
+    const add = (stage: Cue['stage'], fromM: number, untilM: number) =>
+      cues.push({ key: `${id} ${status} ${stage}`, fromM, untilM, judged, stage });
+    add('first', alongM - ALERTS.firstM, endM);
+    if (status !== 'blocked') continue;
+    add('final', alongM - ALERTS.finalM, endM);
+    if (turnOffM !== undefined) add('turn_off', turnOffM - ALERTS.beforeTurnOffM, turnOffM);
+  }
+  return cues.sort((a, b) => a.fromM - b.fromM);
+}
+
+export function isUnmeasuredWire({ hazard, classification }: JudgedHazard): boolean {
+  return hazard.type === 'overhead_wire' && classification.status === 'unknown' && !hazard.suspect;
+}

@@ -1,0 +1,7 @@
+export * from './camera';
+export * from './cues';
+export * from './gestures';
+export * from './guide';
+export * from './progress';
+export * from './roadAhead';
+export * from './simulator';

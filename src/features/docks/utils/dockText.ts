@@ -1,0 +1,47 @@
+import { MINUTES_PER_DAY, dockFit, openingAt, type Dock, type Truck } from '@truck-nav/core';
+import moment from 'moment';
+import { t } from '../../../i18n';
+import { formatClock } from '../../../shared/format';
+import type { ToneName } from '../../../shared/theme';
+import type { Waypoint } from '../../../store/tripStore';
+
+const CLOSING_SOON_MIN = 60;
+
+/** "Open until 2:30 pm", "Closes in 25 min", "Opens Mon 6 am" or "Hours unknown". */
+export function openingLabel(
+  dock: Dock,
+  atMs: number,
+): { text: string; tone: ToneName; isClosed?: boolean } {
+  const opening = openingAt(dock, atMs);
+  if (!('changesAt' in opening))
+    return {
+      text: t(`docks.opening.${opening.kind}`),
+      tone: opening.kind === 'always' ? 'clear' : 'unknown',
+    };
+  const { kind, changesAt, inMinutes } = opening;
+  const sameDay =
+    kind === 'open' ? inMinutes < MINUTES_PER_DAY : inMinutes <= changesAt % MINUTES_PER_DAY;
+  const day = sameDay ? '' : `${moment.weekdaysShort(Math.floor(changesAt / MINUTES_PER_DAY))} `;
+  const time = day + formatClock(changesAt);
+  if (kind === 'closed')
+    return { text: t('docks.opening.opens', { time }), tone: 'blocked', isClosed: true };
+  return inMinutes <= CLOSING_SOON_MIN
+    ? { text: t('docks.opening.closing', { minutes: inMinutes }), tone: 'tight' }
+    : { text: t('docks.opening.until', { time }), tone: 'clear' };
+}
+
+export function misfits(dock: Dock, truck: Truck): string[] {
+  const fit = dockFit(dock, truck);
+  return (['tooHigh', 'tooLong'] as const)
+    .filter(fault => fit[fault])
+    .map(fault => t(`docks.${fault}`));
+}
+
+export function dockSubtitle({ name, business, suburb, state }: Dock): string {
+  return [business !== name && business, `${suburb} ${state}`.trim()].filter(Boolean).join(' · ');
+}
+
+export function dockWaypoint(dock: Dock): Waypoint {
+  const { lat, lng } = dock.entrance ?? dock;
+  return { lat, lng, label: dock.name, dockId: dock.id };
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, Notice, Panel, Text } from '../../../shared/components';
+import { SPACE } from '../../../shared/theme';
+import { useTripStore } from '../../../store/tripStore';
+import { OpeningLabel, useDock } from '../../docks';
+import { askForRoute } from '../utils/services';
+
+export function Arrival({ hasPassed, maxHeight }: { hasPassed: boolean; maxHeight: number }) {
+  const { t } = useTranslation();
+  const { routeTo, phase, failure } = useTripStore();
+  const { dock } = useDock(routeTo?.dockId);
+  return (
+    <Panel style={{ maxHeight }}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Text role="alert" variant="title" maxScale={1.5}>
+          {t(hasPassed ? 'guidance.passed' : 'guidance.arrived')}
+        </Text>
+        <Text variant="strong">{routeTo?.label}</Text>
+        {hasPassed && (
+          <Button
+            large
+            icon="arrow-u-left-top"
+            busy={phase === 'rerouting'}
+            label={t('guidance.routeBack')}
+            onPress={askForRoute}
+          />
+        )}
+        {hasPassed && failure && (
+          <Notice tone="blocked" text={t('routing.failure.outage')} onPress={askForRoute} />
+        )}
+        {dock && <OpeningLabel dock={dock} />}
+        {dock?.accessNotes ? <Text>{dock.accessNotes}</Text> : null}
+      </ScrollView>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACE.sm, padding: SPACE.md } });

@@ -1,0 +1,50 @@
+import type { Classification, Hazard } from '@truck-nav/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Fill, Icon, Row, STATUS_ICONS, Text, Touchable } from '../../../shared/components';
+import { formatDistance } from '../../../shared/format';
+import { RADIUS, SPACE, useColours } from '../../../shared/theme';
+import { showHazard } from '../../../store/selectionStore';
+import { SignPlate, announcement, reasonText, spareText } from '../../hazards';
+
+interface Props {
+  hazard: Hazard;
+  classification: Classification;
+  aheadM: number;
+  passesAtMs?: number;
+}
+
+/** The next hazard's sign, with its distance. */
+export function HazardCard({ hazard, classification, aheadM, passesAtMs }: Props) {
+  const { t } = useTranslation();
+  const { status, reason } = classification;
+  const { fill, onFill } = useColours().tones[status];
+  const distance = aheadM < 10 ? t('guidance.now') : formatDistance(aheadM);
+  return (
+    <Touchable
+      accessibilityLabel={`${announcement(hazard, status)}, ${distance}`}
+      onPress={() => showHazard(hazard, passesAtMs)}
+      style={[styles.card, { backgroundColor: fill }]}
+    >
+      <Row gap={10}>
+        <SignPlate hazard={hazard} />
+        <Fill>
+          <Row gap={6}>
+            <Icon name={STATUS_ICONS[status]} colour={onFill} />
+            <Text variant="title" colour={onFill} maxScale={1.2}>
+              {distance}
+            </Text>
+          </Row>
+          <Text variant="label" colour={onFill} maxScale={1.3}>
+            {t(`common.status.${status}`)} ·{' '}
+            {reason.kind === 'limit' ? spareText(reason.check) : reasonText(hazard, classification)}
+          </Text>
+        </Fill>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 6, paddingRight: SPACE.sm, borderRadius: RADIUS.md },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Panel, Text } from '../../../shared/components';
+import { formatDistance } from '../../../shared/format';
+import { RADIUS, SPACE, themedStyles } from '../../../shared/theme';
+import { useGuidanceStore } from '../../../store/guidanceStore';
+import { HazardMark, announcement } from '../../hazards';
+import { isAhead } from '../utils/unconfirmed';
+
+const [PIN_HEIGHT, ENDS_HEIGHT, MOST_PINS] = [52, 64, 4];
+
+/** A rail with the destination on top, the next hazards below it, and how far the truck has come. */
+export function Timeline({ room }: { room: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const live = useGuidanceStore(state => state.live);
+  if (!live || room < ENDS_HEIGHT) return null;
+  const { alongM } = live.state.progress;
+  const fits = Math.min(MOST_PINS, Math.floor((room - ENDS_HEIGHT) / PIN_HEIGHT));
+  const pins = live.check.hazards
+    .filter(judged => isAhead(judged, alongM))
+    .slice(0, fits)
+    .reverse();
+  return (
+    <Panel role="group" aria-label={t('guidance.timeline')} style={styles.rail}>
+      <Icon name="flag-checkered" size={20} />
+      {pins.map(({ hazard, classification: { status } }) => {
+        const distance =
+          hazard.alongM > alongM ? formatDistance(hazard.alongM - alongM) : t('guidance.now');
+        return (
+          <View
+            key={hazard.id}
+            accessible
+            role="img"
+            aria-label={`${announcement(hazard, status)}, ${distance}`}
+            style={styles.pin}
+          >
+            <HazardMark type={hazard.type} status={status} size={32} />
+            <Text variant="small" maxScale={1}>
+              {distance}
+            </Text>
+          </View>
+        );
+      })}
+      <View style={styles.track}>
+        <View style={[styles.done, { height: `${(100 * alongM) / live.plan.route.lengthM}%` }]} />
+      </View>
+    </Panel>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  rail: {
+    alignItems: 'center',
+    gap: SPACE.xs,
+    width: 56,
+    paddingVertical: SPACE.sm,
+    pointerEvents: 'none',
+  },
+  pin: { alignItems: 'center' },
+  track: {
+    width: 6,
+    height: 24,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colours.divider,
+  },
+  done: { backgroundColor: colours.accent },
+}));

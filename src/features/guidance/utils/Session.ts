@@ -1,0 +1,140 @@
+import {
+  MS_PER_MINUTE,
+  checkRoute,
+  cuesFor,
+  guide,
+  hazardsAlong,
+  measured,
+  startGuiding,
+  wait,
+  withNewCues,
+  withNewRoute,
+  type Fix,
+  type Outcome,
+  type Route,
+  type RouteHazard,
+} from '@truck-nav/core';
+import { everyInterval, stayRunning } from '../../../shared/device/background';
+import { useGuidanceStore } from '../../../store/guidanceStore';
+import { useHazardStore } from '../../../store/hazardStore';
+import { useLocationStore } from '../../../store/locationStore';
+import { currentTruck, useProfileStore } from '../../../store/profileStore';
+import { useTripStore, type Trip } from '../../../store/tripStore';
+import { announce, announceNewlyBlocked } from './announce';
+import { endPreview, stepPreview } from './previewDrive';
+import { Rerouter } from './Rerouter';
+import { forgetTrip, saveProgress, saveTrip, savedProgressM } from './savedTrip';
+import { unconfirmed } from './unconfirmed';
+import { hush } from './voice';
+
+const TICK_MS = 1000;
+
+const live = () => useGuidanceStore.getState().live!;
+
+/** One trip under way. It feeds the pure state machine and carries out what that decides. */
+export class Session {
+  private readonly rerouter = new Rerouter();
+  private readonly stops: (() => void)[];
+  private along: RouteHazard[] = [];
+  private checkedAtMs = 0;
+  /** Blocked hazards that the driver has been told of on this route. */
+  private told = new Set<string>();
+
+  constructor(private route: Route) {
+    const trip = useTripStore.getState();
+    const resumedAtM = savedProgressM(route);
+    // The truck may have moved since the route was planned, or since the app was closed.
+    this.recheck({
+      rescan: true,
+      state: startGuiding(resumedAtM, resumedAtM === undefined ? 1000 : Infinity),
+    });
+    saveTrip(trip);
+    this.stops = [
+      stayRunning(!trip.simulated),
+      everyInterval(TICK_MS, () => this.tick()),
+      useLocationStore.subscribe(({ fix }, before) => fix && fix !== before.fix && this.onFix(fix)),
+      useTripStore.subscribe((now, before) => this.onTrip(now, before)),
+      useHazardStore.subscribe(() => this.recheck({ rescan: true })),
+      useProfileStore.subscribe(() => this.recheck()),
+    ];
+    const { fix } = useLocationStore.getState();
+    if (trip.simulated) stepPreview();
+    else if (fix) this.onFix(fix);
+  }
+
+  askForRoute(): void {
+    this.rerouter.want('asked');
+    this.rerouter.poll(live().state.progress.fix, Date.now());
+  }
+
+  stop(): void {
+    this.stops.forEach(stop => stop());
+    this.rerouter.stop();
+    hush();
+    endPreview();
+    forgetTrip();
+    useGuidanceStore.setState({ live: undefined, pace: 1 });
+  }
+
+  private onTrip(now: Trip, before: Trip): void {
+    if (!now.route) return;
+    if (now.route !== this.route) {
+      this.route = now.route;
+      this.told.clear();
+      this.recheck({ rescan: true, isNewRoute: true });
+    }
+    if (now.route !== before.route || now.confirmedHazardIds !== before.confirmedHazardIds)
+      saveTrip(now);
+    if (now.avoided !== before.avoided) this.askForRoute();
+  }
+
+  private onFix(fix: Fix): void {
+    this.apply(guide(live().plan, live().state, fix));
+  }
+
+  private tick(): void {
+    if (useTripStore.getState().simulated) stepPreview();
+    this.apply(wait(live().plan, live().state, Date.now()));
+    // Running early or late can move the truck into a curfew.
+    if (Date.now() - this.checkedAtMs >= MS_PER_MINUTE) this.recheck();
+  }
+
+  private apply({ state, events }: Outcome): void {
+    useGuidanceStore.setState({ live: { ...live(), state } });
+    for (const event of events) {
+      announce(event, live().plan);
+      if (event.kind === 'off_route') this.rerouter.want('off_route');
+      if (event.kind === 'rejoined') this.rerouter.backOnRoute();
+      if (event.kind === 'arrived') forgetTrip();
+    }
+    saveProgress(this.route.id, state.progress.alongM);
+    this.rerouter.poll(state.progress.fix, Date.now());
+  }
+
+  private recheck({ rescan = false, isNewRoute = false, state = live().state } = {}): void {
+    const route = measured(this.route);
+    const truck = currentTruck();
+    const alongM = isNewRoute ? 0 : state.progress.alongM;
+    if (rescan) this.along = hazardsAlong(route, useHazardStore.getState().index);
+    this.checkedAtMs = Date.now();
+    const check = checkRoute(
+      route,
+      this.along,
+      truck,
+      this.checkedAtMs - route.secondsAt(alongM) * 1000,
+    );
+    const plan = { route, cues: cuesFor(check.hazards, truck) };
+    useGuidanceStore.setState({
+      live: { plan, check, state: isNewRoute ? withNewRoute(state, plan) : withNewCues(state) },
+    });
+
+    const untold = unconfirmed(check, alongM, useTripStore.getState().confirmedHazardIds).filter(
+      ({ hazard }) => !this.told.has(hazard.id),
+    );
+    if (untold.length === 0) return;
+    untold.forEach(({ hazard }) => this.told.add(hazard.id));
+    announceNewlyBlocked(untold);
+    // A new route is already the server's best.
+    if (!isNewRoute) this.rerouter.want('asked');
+  }
+}

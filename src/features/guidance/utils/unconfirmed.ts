@@ -1,0 +1,18 @@
+import type { JudgedHazard, RouteCheck } from '@truck-nav/core';
+
+export const isAhead = ({ hazard }: JudgedHazard, alongM: number): boolean =>
+  (hazard.endM ?? hazard.alongM) >= alongM;
+
+/** Blocked hazards still ahead that the driver has not accepted. */
+export function unconfirmed(
+  { toConfirm }: RouteCheck,
+  alongM: number,
+  confirmedIds: string[],
+): JudgedHazard[] {
+  return toConfirm.filter(
+    judged =>
+      judged.classification.status === 'blocked' &&
+      isAhead(judged, alongM) &&
+      !confirmedIds.includes(judged.hazard.id),
+  );
+}

@@ -1,0 +1,48 @@
+import { AppState, Vibration } from 'react-native';
+import { t } from '../../../i18n';
+import { postAlert } from '../../../shared/device/background';
+import { speak, stopSpeaking } from '../../../shared/device/speech';
+import { useSettingsStore } from '../../../store/settingsStore';
+
+const RANK = { turn: 0, hazard: 1, blocked: 2 };
+const BUZZ = { hazard: [0, 400], blocked: [0, 600, 200, 600, 200, 600] };
+
+interface Phrase {
+  kind: keyof typeof RANK;
+  /** Asked when its turn comes, so that distances are fresh. Undefined means that it no longer applies. */
+  words(): string | undefined;
+}
+
+let queue: Phrase[] = [];
+let speaking: Phrase | undefined;
+
+async function drain(): Promise<void> {
+  while ((speaking = queue.shift())) {
+    const text = speaking.words();
+    // Mute silences everything but a hazard that the truck cannot pass.
+    const isAudible = !useSettingsStore.getState().muted || speaking.kind === 'blocked';
+    if (text && isAudible) await speak(text).catch(console.warn);
+  }
+}
+
+/** Hazards go before turns, and a blocked one cuts in. Hazards also buzz, and notify in the background. */
+export function say(phrase: Phrase): void {
+  const text = phrase.words();
+  if (phrase.kind !== 'turn' && text) {
+    Vibration.vibrate(BUZZ[phrase.kind]);
+    if (AppState.currentState !== 'active')
+      postAlert(t('common.appName'), text).catch(console.warn);
+  }
+  const interrupted =
+    phrase.kind === 'blocked' && speaking && speaking.kind !== 'blocked' ? [speaking] : [];
+  queue = [...interrupted, ...queue, phrase].sort((a, b) => RANK[b.kind] - RANK[a.kind]);
+  if (interrupted.length > 0) {
+    speaking = phrase;
+    stopSpeaking();
+  } else if (!speaking) void drain();
+}
+
+export function hush(): void {
+  queue = [];
+  if (speaking) stopSpeaking();
+}

@@ -1,0 +1,45 @@
+import type { Classification, Hazard } from '@truck-nav/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Fill, Row, Text, Touchable, Wrap } from '../../../shared/components';
+import { RADIUS, SPACE, useColours } from '../../../shared/theme';
+import { showHazard } from '../../../store/selectionStore';
+import { announcement, reasonText } from '../utils/wording';
+import { HazardMark } from './HazardMark';
+
+interface Props {
+  hazard: Hazard;
+  classification: Classification;
+  /** Such as "1.2 km NE". */
+  where: string;
+  passesAtMs?: number;
+}
+
+export function HazardRow({ hazard, classification, where, passesAtMs }: Props) {
+  const { t } = useTranslation();
+  const { status } = classification;
+  return (
+    <Touchable
+      accessibilityLabel={`${announcement(hazard, status)}, ${where}`}
+      onPress={() => showHazard(hazard, passesAtMs)}
+      style={styles.row}
+    >
+      <Row gap={12}>
+        <HazardMark type={hazard.type} status={status} />
+        <Fill>
+          <Text variant="strong">{hazard.name}</Text>
+          <Wrap rowGap={0}>
+            <Text variant="label" colour={useColours().tones[status].text}>
+              {t(`common.status.${status}`)} · {reasonText(hazard, classification)}
+            </Text>
+          </Wrap>
+          <Text variant="caption" muted>
+            {[t(`hazards.type.${hazard.type}`), where].filter(Boolean).join(' · ')}
+          </Text>
+        </Fill>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACE.sm, borderRadius: RADIUS.md } });

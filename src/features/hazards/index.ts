@@ -1,0 +1,7 @@
+export { HazardMark } from './components/HazardMark';
+export { HazardRow } from './components/HazardRow';
+export { HazardSheet } from './components/HazardSheet';
+export { SignPlate } from './components/SignPlate';
+export { useNearbyHazards } from './hooks/useNearbyHazards';
+export { useRouteCheck } from './hooks/useRouteCheck';
+export { announcement, limitText, nameWithLimit, reasonText, spareText } from './utils/wording';

@@ -1,0 +1,102 @@
+import { SEVERITY, type Hazard, type LatLng, type MapArea } from '@truck-nav/core';
+import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
+import {
+  MapCanvas,
+  Overlay,
+  canDrawMap,
+  type MapCanvasProps,
+  type MapHandle,
+  type MapView,
+} from '../../../shared/map';
+import { goTo } from '../../../shared/navigation';
+import { useColours, useIsDark } from '../../../shared/theme';
+import { showHazard } from '../../../store/selectionStore';
+import { useSyncStore } from '../../../store/syncStore';
+import { useMapContent, type ContentOptions } from '../hooks/useMapContent';
+import { areaFor } from '../utils/features';
+import { PIN_LAYERS, STRETCH_LAYERS, wordLayers } from '../utils/layers';
+import { RouteOverlay, type RouteOverlayProps } from './RouteOverlay';
+import { SpokenMarkers } from './SpokenMarkers';
+
+const CLUSTER_ZOOM_STEP = 2;
+
+interface Props
+  extends
+    Omit<MapCanvasProps, 'ref' | 'mapId' | 'onViewChange'>,
+    ContentOptions,
+    RouteOverlayProps {
+  camera: RefObject<MapHandle | null>;
+  /** While the camera follows the truck, views over the markers would only cost frames. */
+  following?: boolean;
+}
+
+/** The map with its hazards, docks and route, as every screen draws it. */
+export function HazardMap({
+  camera,
+  route,
+  choices,
+  onChoose,
+  onRoute,
+  routeOnly,
+  docks,
+  following,
+  children,
+  ...canvas
+}: Props) {
+  const colours = useColours();
+  const dark = useIsDark();
+  const mapId = useSyncStore(state => state.dataSet?.mapId);
+  const [view, setView] = useState<MapView>();
+  const [area, setArea] = useState<MapArea>();
+  const zoom = useRef(0);
+  const { markers, clusters, features } = useMapContent(area, { onRoute, routeOnly, docks });
+  const words = useMemo(() => wordLayers(colours, dark), [colours, dark]);
+  const open = useCallback(
+    (hazard: Hazard) =>
+      showHazard(hazard, onRoute?.find(judged => judged.hazard.id === hazard.id)?.passesAtMs),
+    [onRoute],
+  );
+  if (!canDrawMap) return null;
+
+  const zoomInto = ({ lat, lng }: LatLng) =>
+    camera.current?.move(
+      { centre: { lat, lng }, zoom: zoom.current + CLUSTER_ZOOM_STEP },
+      { padding: canvas.clearance, durationMs: 400 },
+    );
+
+  function onViewChange(next: MapView) {
+    zoom.current = next.zoom;
+    setArea(loaded => areaFor(next, loaded));
+    setView(following ? undefined : next);
+  }
+
+  function onPin(pressed: Record<string, unknown>[]) {
+    const [worst] = markers
+      .filter(({ hazard }) => pressed.some(({ hazardId }) => hazardId === hazard.id))
+      .sort((a, b) => SEVERITY[b.status] - SEVERITY[a.status]);
+    const cluster = pressed.find(({ count }) => count);
+    if (worst) open(worst.hazard);
+    else if (cluster) zoomInto({ lat: Number(cluster.lat), lng: Number(cluster.lng) });
+    else if (pressed[0]?.dockId) goTo('DockDetail', { dockId: String(pressed[0].dockId) });
+  }
+
+  return (
+    <MapCanvas ref={camera} mapId={mapId} onViewChange={onViewChange} {...canvas}>
+      <RouteOverlay route={route} choices={choices} onChoose={onChoose} />
+      <Overlay id="stretches" data={features.stretches} layers={STRETCH_LAYERS} />
+      <Overlay id="labels" data={features.labels} layers={words.under} />
+      <Overlay id="pins" data={features.pins} layers={PIN_LAYERS} onPress={onPin} />
+      <Overlay id="counts" data={features.counts} layers={words.over} />
+      {view && (
+        <SpokenMarkers
+          view={view}
+          markers={markers}
+          clusters={clusters}
+          onHazard={open}
+          onCluster={zoomInto}
+        />
+      )}
+      {children}
+    </MapCanvas>
+  );
+}

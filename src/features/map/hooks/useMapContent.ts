@@ -1,0 +1,60 @@
+import { contains, viewHazards, type Dock, type JudgedHazard, type MapArea } from '@truck-nav/core';
+import { useMemo } from 'react';
+import { useMinute } from '../../../shared/hooks/useMinute';
+import { useDockStore } from '../../../store/dockStore';
+import { useHazardStore } from '../../../store/hazardStore';
+import { useTruck } from '../../../store/profileStore';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { toFeatures } from '../utils/features';
+import { DOCK_ZOOM } from '../utils/layers';
+
+const MAX_DOCK_PINS = 400;
+
+export interface ContentOptions {
+  /** Drawn whatever the chips say, as the route judged them. */
+  onRoute?: JudgedHazard[];
+  /** Leaves out every hazard that is not on the route. */
+  routeOnly?: boolean;
+  docks?: boolean;
+}
+
+/** The hazards and docks of the loaded area. It does not depend on the truck's position. */
+export function useMapContent(
+  area: MapArea | undefined,
+  { onRoute, routeOnly, docks: wantsDocks }: ContentOptions,
+) {
+  const hazards = useHazardStore();
+  const allDocks = useDockStore(state => state.docks);
+  const hiddenTypes = useSettingsStore(state => state.hiddenTypes);
+  const showDocks = useSettingsStore(state => state.showDocks) && wantsDocks;
+  const truck = useTruck();
+  const nowMs = useMinute();
+
+  const docks = useMemo(() => {
+    const inArea: Dock[] = [];
+    if (!area || !showDocks || area.zoom < Math.floor(DOCK_ZOOM)) return inArea;
+    allDocks.forEach(
+      dock => inArea.length < MAX_DOCK_PINS && contains(area.bounds, dock) && inArea.push(dock),
+    );
+    return inArea;
+  }, [area, showDocks, allDocks]);
+
+  return useMemo(() => {
+    const around =
+      area && !routeOnly
+        ? viewHazards(hazards.index, area, hiddenTypes, truck, nowMs)
+        : { markers: [], clusters: [] };
+    const judged = (onRoute ?? []).map(({ hazard, classification }) => ({
+      hazard,
+      status: classification.status,
+    }));
+    const markers = [
+      ...new Map([...around.markers, ...judged].map(marker => [marker.hazard.id, marker])).values(),
+    ];
+    return {
+      markers,
+      clusters: around.clusters,
+      features: toFeatures(markers, around.clusters, docks, area?.zoom ?? 0),
+    };
+  }, [area, hazards, hiddenTypes, truck, nowMs, docks, onRoute, routeOnly]);
+}

@@ -1,0 +1,97 @@
+import {
+  SEVERITY,
+  STREET_ZOOM,
+  contains,
+  linesOf,
+  rulesKey,
+  type Cluster,
+  type Dock,
+  type MapArea,
+  type Marker,
+} from '@truck-nav/core';
+import { t } from '../../../i18n';
+import { collection, lineFeature, pointFeature } from '../../../shared/map/geoJson';
+import { limitText } from '../../hazards';
+
+const MAX_STRETCH_POINTS = 12_000;
+const STRETCH_ZOOM = STREET_ZOOM - 2;
+const LOADED_MARGIN = 0.5;
+
+/** The area to load for a view: wider than it, so that a short pan loads nothing. Gives `loaded` while that still serves. */
+export function areaFor({ bounds, zoom }: MapArea, loaded?: MapArea): MapArea {
+  const { west, south, east, north } = bounds;
+  const level = Math.min(Math.floor(zoom), STREET_ZOOM);
+  const corners = [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+  if (loaded?.zoom === level && corners.every(corner => contains(loaded.bounds, corner)))
+    return loaded;
+  const [across, up] = [(east - west) * LOADED_MARGIN, (north - south) * LOADED_MARGIN];
+  return {
+    zoom: level,
+    bounds: { west: west - across, south: south - up, east: east + across, north: north + up },
+  };
+}
+
+const shortCount = (count: number): string =>
+  count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
+
+function stretchesOf(markers: Marker[]) {
+  let points = 0;
+  return [...markers]
+    .sort((a, b) => SEVERITY[b.status] - SEVERITY[a.status])
+    .flatMap(({ hazard, status }) => {
+      if (hazard.atPoint || points > MAX_STRETCH_POINTS) return [];
+      return linesOf(hazard).map(line => {
+        points += line.points.length + 6;
+        return lineFeature(line.points, { status, severity: SEVERITY[status] });
+      });
+    });
+}
+
+/** Everything that the map is sent for the hazards and docks of an area. */
+export function toFeatures(markers: Marker[], clusters: Cluster[], docks: Dock[], zoom: number) {
+  // Many hazards share a label, and i18next is slow with no JIT.
+  const labels = new Map<string, string>();
+  const labelOf = ({ hazard, status }: Marker) => {
+    const key = status + rulesKey(hazard);
+    if (!labels.has(key)) {
+      const [word, limit] = [t(`common.status.${status}`), limitText(hazard)];
+      labels.set(key, limit ? t('map.label', { status: word, limit }) : word);
+    }
+    return labels.get(key);
+  };
+  const hazards = markers.map(marker => {
+    const { hazard, status } = marker;
+    const text = zoom >= STRETCH_ZOOM ? labelOf(marker) : '';
+    return pointFeature(hazard, {
+      hazardId: hazard.id,
+      status,
+      severity: SEVERITY[status],
+      icon: `${status}-${hazard.type}`,
+      text,
+    });
+  });
+  const groups = clusters.map(({ count, status, lat, lng }) =>
+    pointFeature(
+      { lat, lng },
+      {
+        count,
+        lat,
+        lng,
+        status,
+        severity: SEVERITY[status],
+        icon: `${status}-cluster`,
+        text: shortCount(count),
+      },
+    ),
+  );
+  const pins = docks.map(dock => pointFeature(dock, { dockId: dock.id, text: dock.name }));
+  return {
+    stretches: collection(zoom >= STRETCH_ZOOM ? stretchesOf(markers) : []),
+    pins: collection([...pins, ...hazards, ...groups]),
+    labels: collection(zoom >= STRETCH_ZOOM ? [...pins, ...hazards] : []),
+    counts: collection(groups),
+  };
+}

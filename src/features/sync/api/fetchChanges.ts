@@ -1,0 +1,46 @@
+import { syncPageSchema } from '@truck-nav/core';
+import { z } from 'zod';
+import { callApi } from '../../../shared/api/client';
+import { inSlices } from '../../../shared/inSlices';
+import type { SyncedRow } from '../utils/shards';
+
+const MAX_PAGES = 5000;
+const pageSchema = syncPageSchema(z.unknown());
+
+export interface Changes<Row> {
+  rows: Row[];
+  cursor: string;
+  /** These rows are the whole table. */
+  whole: boolean;
+  rejected: number;
+}
+
+/** Pages through everything that changed after a cursor. */
+export async function fetchChanges<Row extends SyncedRow>(
+  url: string,
+  schema: z.ZodType<Row>,
+  since?: string,
+): Promise<Changes<Row>> {
+  const changes: Changes<Row> = {
+    rows: [],
+    cursor: since ?? '',
+    whole: since === undefined,
+    rejected: 0,
+  };
+  for (let pages = 0; pages < MAX_PAGES; pages++) {
+    const { items, cursor, reset } = await callApi(pageSchema, {
+      url,
+      params: { since: changes.cursor || undefined },
+    });
+    if (items.length > 0 && cursor === changes.cursor && !reset) break;
+    if (reset) Object.assign(changes, { rows: [], whole: true, rejected: 0 });
+    changes.cursor = cursor;
+    if (items.length === 0) return changes;
+    await inSlices(items, item => {
+      const { data } = schema.safeParse(item);
+      if (data) changes.rows.push(data);
+      else changes.rejected++;
+    });
+  }
+  throw new Error(`The pages of ${url} do not end`);
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../shared/components';
+import { formatDate } from '../../../shared/format';
+import { useMinute } from '../../../shared/hooks/useMinute';
+import { useHazardStore } from '../../../store/hazardStore';
+import { useStorageFaults } from '../../../store/persistence';
+import { useSyncStore } from '../../../store/syncStore';
+import { syncNow } from '../utils/service';
+
+const STALE_AFTER_MS = 24 * 3_600_000;
+
+function OfflineStrip() {
+  const { t } = useTranslation();
+  const nowMs = useMinute();
+  const { status, online, lastFailed, lastSyncAt } = useSyncStore();
+  const cache = useHazardStore(state => state.cache);
+  if (cache === 'none' && status === 'syncing')
+    return <Notice icon="cloud-download" text={t('sync.downloading')} />;
+  if (cache === 'none')
+    return (
+      <Notice
+        tone="tight"
+        icon="cloud-off-outline"
+        text={t('sync.notDownloaded')}
+        onPress={syncNow}
+      />
+    );
+  if (!lastSyncAt || (online && !lastFailed && nowMs - Date.parse(lastSyncAt) <= STALE_AFTER_MS))
+    return null;
+  return (
+    <Notice
+      tone="tight"
+      icon="cloud-off-outline"
+      text={t('sync.offline', { date: formatDate(lastSyncAt) })}
+      onPress={syncNow}
+    />
+  );
+}
+
+export function DemoNotice() {
+  const { t } = useTranslation();
+  return useSyncStore(state => state.dataSet?.demo) ? (
+    <Notice icon="flask" text={t('common.demoData')} />
+  ) : null;
+}
+
+/** Every reason that the driver has not to trust the data on this screen. */
+export function DataNotices() {
+  const { t } = useTranslation();
+  const rejectedRows = useSyncStore(state => state.rejectedRows);
+  const hasUnsaved = useStorageFaults(state => state.unsaved.length > 0);
+  return (
+    <>
+      <OfflineStrip />
+      {rejectedRows > 0 && (
+        <Notice tone="tight" text={t('sync.rejected', { count: rejectedRows })} />
+      )}
+      {hasUnsaved && <Notice tone="blocked" text={t('sync.unsaved')} />}
+      <DemoNotice />
+    </>
+  );
+}

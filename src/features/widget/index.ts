@@ -1,0 +1,1 @@
+export { startWidget } from './utils/service';

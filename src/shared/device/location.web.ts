@@ -1,0 +1,36 @@
+import {
+  PERMISSION_DENIED,
+  toFix,
+  type LocationListener,
+  type LocationMode,
+} from './locationTypes';
+
+export async function hasLocationPermission(): Promise<boolean | undefined> {
+  return (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted';
+}
+
+export function promptForLocation(): Promise<void> {
+  return new Promise(answered =>
+    navigator.geolocation.getCurrentPosition(
+      () => answered(),
+      () => answered(),
+      { timeout: 1000 },
+    ),
+  );
+}
+
+export function watchLocation(
+  mode: LocationMode,
+  { onFix, onDenied }: LocationListener,
+): () => void {
+  const id = navigator.geolocation.watchPosition(
+    position => onFix(toFix(position)),
+    error => error.code === PERMISSION_DENIED && onDenied(),
+    { enableHighAccuracy: mode !== 'resting' },
+  );
+  return () => navigator.geolocation.clearWatch(id);
+}
+
+export function openLocationSettings(): boolean {
+  return false;
+}

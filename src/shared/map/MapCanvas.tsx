@@ -1,0 +1,144 @@
+import {
+  MAP_ATTRIBUTION,
+  basemapStyle,
+  readGesture,
+  type Gesture,
+  type LatLng,
+} from '@truck-nav/core';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../components';
+import { environment } from '../device/environment';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { RADIUS, SPACE, useColours, useIsDark } from '../theme';
+import { Surface } from './surface';
+import {
+  NO_PADDING,
+  type CameraMove,
+  type CameraTarget,
+  type MapHandle,
+  type MapView,
+  type Padding,
+} from './types';
+
+const VIEW_REPORT_MS = 250;
+const GESTURE_GAP_MS = 400;
+
+export interface MapCanvasProps {
+  ref?: Ref<MapHandle>;
+  mapId?: string;
+  /** What panels cover at each edge. */
+  clearance?: Padding;
+  onViewChange?(view: MapView): void;
+  onGesture?(gesture: Gesture, view: MapView): void;
+  onLongPress?(point: LatLng): void;
+  children?: ReactNode;
+}
+
+/** The basemap, in the day or night style, on whichever back end this platform has. */
+export function MapCanvas({
+  ref,
+  mapId,
+  clearance = NO_PADDING,
+  onViewChange,
+  onGesture,
+  onLongPress,
+  children,
+}: MapCanvasProps) {
+  const dark = useIsDark();
+  const { panel } = useColours();
+  const reducedMotion = useReducedMotion();
+  const mapStyle = useMemo(
+    () => basemapStyle(environment.apiUrl, dark ? 'night' : 'day', mapId),
+    [dark, mapId],
+  );
+  const surface = useRef<MapHandle>(null);
+  const live = useRef<{
+    ready?: boolean;
+    held?: boolean;
+    waiting?: [CameraTarget, CameraMove?];
+    view?: MapView;
+    gesture?: { from: MapView; kind?: Gesture; lastMs: number };
+    reportTimer?: ReturnType<typeof setTimeout>;
+  }>({}).current;
+
+  useImperativeHandle(ref, () => ({
+    move(target, how = {}) {
+      // Following the truck would tear the map from under a finger.
+      const inGesture = live.held || Date.now() - (live.gesture?.lastMs ?? 0) < GESTURE_GAP_MS;
+      if (!live.ready) live.waiting = [target, { ...how, durationMs: 0 }];
+      else if (!how.linear)
+        surface.current?.move(target, reducedMotion ? { ...how, durationMs: 0 } : how);
+      else if (!inGesture) surface.current?.move(target, how);
+    },
+  }));
+  useEffect(() => () => clearTimeout(live.reportTimer), [live]);
+  const onHold = useCallback((held: boolean) => void (live.held = held), [live]);
+
+  function onReady() {
+    live.ready = true;
+    if (live.waiting) surface.current?.move(...live.waiting);
+    live.waiting = undefined;
+  }
+
+  function onCamera(view: MapView, byUser: boolean) {
+    if (byUser) {
+      const continues = live.gesture && Date.now() - live.gesture.lastMs < GESTURE_GAP_MS;
+      const { from, kind: soFar } = continues
+        ? live.gesture!
+        : { from: live.view ?? view, kind: undefined };
+      const kind = soFar ?? readGesture(from, view);
+      live.gesture = { from, kind, lastMs: Date.now() };
+      if (kind) onGesture?.(kind, view);
+    }
+    live.view = view;
+    live.reportTimer ??= setTimeout(() => {
+      live.reportTimer = undefined;
+      onViewChange?.(live.view!);
+    }, VIEW_REPORT_MS);
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Surface
+        ref={surface}
+        mapStyle={mapStyle}
+        clearance={clearance}
+        onReady={onReady}
+        onCamera={onCamera}
+        onHold={onHold}
+        onLongPress={onLongPress}
+      >
+        {children}
+      </Surface>
+      <Text
+        variant="small"
+        muted
+        maxScale={1}
+        style={[
+          styles.credit,
+          { backgroundColor: panel, bottom: clearance.bottom + 2, left: clearance.left + SPACE.xs },
+        ]}
+      >
+        {MAP_ATTRIBUTION}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: {
+    position: 'absolute',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.sm,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,5 @@
+export * from './geoJson';
+export * from './MapCanvas';
+export * from './markerShapes';
+export { Marker, Overlay, canDrawMap, setMapTelemetry } from './surface';
+export * from './types';

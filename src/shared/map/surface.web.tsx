@@ -1,0 +1,197 @@
+import { FIRST_LABEL_LAYER } from '@truck-nav/core';
+import {
+  Layer,
+  Map as LibreMap,
+  Marker as LibreMarker,
+  Source,
+  useMap,
+  type LayerProps,
+  type MapRef,
+} from '@vis.gl/react-maplibre';
+import {
+  setWorkerUrl,
+  type Map as Libre,
+  type MapMouseEvent,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { position } from './geoJson';
+import markerImages from './markerImages.json';
+import { MARKER_SCALE } from './markerShapes';
+import { NO_PADDING, type MarkerProps, type OverlayProps, type SurfaceProps } from './types';
+
+setWorkerUrl(workerUrl);
+
+export const canDrawMap = true;
+
+/** MapLibre sends no telemetry. */
+export function setMapTelemetry(_enabled: boolean): void {}
+
+const LONG_PRESS_MS = 550;
+const FINGER_PX = 12;
+const FILL = { position: 'absolute', inset: 0 } as const;
+
+const imagesDecoded = Promise.all(
+  Object.entries(markerImages).map(async ([name, src]) => {
+    const image = Object.assign(new Image(), { src });
+    await image.decode();
+    return [name, image] as const;
+  }),
+);
+
+function viewOf(map: Libre) {
+  const [[west, south], [east, north]] = map.getBounds().toArray();
+  const { lat, lng } = map.getCenter();
+  return { centre: { lat, lng }, zoom: map.getZoom(), bounds: { west, south, east, north } };
+}
+
+export function Surface({
+  ref,
+  mapStyle,
+  onReady,
+  onCamera,
+  onHold,
+  onLongPress,
+  children,
+}: SurfaceProps) {
+  const mapRef = useRef<MapRef>(null);
+  const pressTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [hasImages, setHasImages] = useState(false);
+  useImperativeHandle(ref, () => ({
+    move(target, { padding = NO_PADDING, durationMs: duration = 0, linear } = {}) {
+      const map = mapRef.current?.getMap();
+      if (!map) return;
+      // Reduced motion is the caller's to apply, since following the truck must stay smooth.
+      const how = { duration, essential: true };
+      if ('bounds' in target) {
+        const { west, south, east, north } = target.bounds;
+        map
+          .setPadding(NO_PADDING)
+          .fitBounds([west, south, east, north], {
+            ...how,
+            padding,
+            bearing: 0,
+            pitch: 0,
+            linear: true,
+          });
+        return;
+      }
+      const {
+        centre,
+        zoom = map.getZoom(),
+        headingDeg: bearing = map.getBearing(),
+        pitchDeg: pitch = map.getPitch(),
+      } = target;
+      map.easeTo({
+        ...how,
+        center: position(centre),
+        zoom,
+        bearing,
+        pitch,
+        padding,
+        ...(linear && { easing: share => share }),
+      });
+    },
+  }));
+
+  const cancelPress = () => clearTimeout(pressTimer.current);
+  const press = ({ lngLat: { lat, lng } }: { lngLat: { lat: number; lng: number } }) => {
+    onHold(true);
+    cancelPress();
+    pressTimer.current = setTimeout(() => onLongPress?.({ lat, lng }), LONG_PRESS_MS);
+  };
+  // The finger may be lifted over a panel, where the map would not hear of it.
+  useEffect(() => {
+    const release = () => {
+      clearTimeout(pressTimer.current);
+      onHold(false);
+    };
+    const events = ['pointerup', 'pointercancel'];
+    events.forEach(name => window.addEventListener(name, release));
+    return () => events.forEach(name => window.removeEventListener(name, release));
+  }, [onHold]);
+
+  async function prepare(map: Libre) {
+    // Lets the browser tests ask what was really drawn.
+    Object.assign(map.getContainer(), { map });
+    map.touchZoomRotate.disableRotation();
+    for (const [name, image] of await imagesDecoded)
+      if (!map.hasImage(name)) map.addImage(name, image, { pixelRatio: MARKER_SCALE });
+    setHasImages(true);
+    onReady();
+  }
+
+  return (
+    <LibreMap
+      ref={mapRef}
+      style={FILL}
+      mapStyle={mapStyle as StyleSpecification}
+      attributionControl={false}
+      dragRotate={false}
+      touchPitch={false}
+      onStyleData={({ target }) => void (hasImages || prepare(target))}
+      onMouseDown={press}
+      onTouchStart={press}
+      onResize={({ target }) => onCamera(viewOf(target), false)}
+      onMove={({ target, originalEvent }) => {
+        if (originalEvent) cancelPress();
+        onCamera(viewOf(target), Boolean(originalEvent));
+      }}
+      // A tile that fails leaves blank ground under the overlays, and the offline strip says why.
+      onError={({ error }) => console.warn(error.message)}
+    >
+      {hasImages && children}
+    </LibreMap>
+  );
+}
+
+export function Overlay({ id, data, layers, onPress }: OverlayProps) {
+  const { current: map } = useMap();
+  useEffect(() => {
+    if (!map || !onPress) return;
+    const listen = ({ point: { x, y }, originalEvent }: MapMouseEvent) => {
+      if (originalEvent.defaultPrevented || originalEvent.target !== map.getCanvas()) return;
+      const hits = map.queryRenderedFeatures(
+        [
+          [x - FINGER_PX, y - FINGER_PX],
+          [x + FINGER_PX, y + FINGER_PX],
+        ],
+        { layers: layers.map(layer => layer.id) },
+      );
+      if (hits.length === 0) return;
+      originalEvent.preventDefault();
+      onPress(hits.map(hit => hit.properties));
+    };
+    map.on('click', listen);
+    return () => void map.off('click', listen);
+  }, [map, layers, onPress]);
+  return (
+    <Source id={id} type="geojson" data={data}>
+      {layers.map(({ underLabels, ...layer }) => (
+        <Layer
+          key={layer.id}
+          {...(layer as LayerProps)}
+          beforeId={underLabels ? FIRST_LABEL_LAYER : undefined}
+        />
+      ))}
+    </Source>
+  );
+}
+
+// MapLibre makes each marker a button named "Map marker", which would hide the real one inside.
+function stripRole(marker: { getElement(): HTMLElement } | null): void {
+  const element = marker?.getElement();
+  element?.setAttribute('role', 'none');
+  element?.setAttribute('aria-label', '');
+  element?.removeAttribute('tabindex');
+}
+
+export function Marker({ at, children }: MarkerProps) {
+  return (
+    <LibreMarker ref={stripRole} latitude={at.lat} longitude={at.lng} subpixelPositioning>
+      {children}
+    </LibreMarker>
+  );
+}

@@ -1,0 +1,68 @@
+import type {
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { Bounds, CameraPose, LatLng, basemapStyle } from '@truck-nav/core';
+import type { FeatureCollection } from 'geojson';
+import type { ReactElement, ReactNode, Ref } from 'react';
+
+export interface Padding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export const NO_PADDING: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+export type CameraTarget = (Partial<CameraPose> & { centre: LatLng }) | { bounds: Bounds };
+
+export interface CameraMove {
+  padding?: Padding;
+  durationMs?: number;
+  linear?: boolean;
+}
+
+export interface MapHandle {
+  move(target: CameraTarget, how?: CameraMove): void;
+}
+
+export interface MapView {
+  centre: LatLng;
+  zoom: number;
+  bounds: Bounds;
+}
+
+/** What each back end draws and reports. `MapCanvas` holds the logic that they share. */
+export interface SurfaceProps {
+  ref: Ref<MapHandle>;
+  mapStyle: ReturnType<typeof basemapStyle>;
+  /** Where the map's own marks may sit without being covered. */
+  clearance: Padding;
+  onReady(): void;
+  onCamera(view: MapView, byUser: boolean): void;
+  /** Whether a finger is on the map. */
+  onHold(held: boolean): void;
+  onLongPress?(point: LatLng): void;
+  children: ReactNode;
+}
+
+export type OverlayLayer = (
+  Omit<LineLayerSpecification, 'source'> | Omit<SymbolLayerSpecification, 'source'>
+) & {
+  /** Draws it under the basemap's names. */
+  underLabels?: boolean;
+};
+
+export interface OverlayProps {
+  id: string;
+  data: FeatureCollection;
+  layers: OverlayLayer[];
+  /** Gets the properties of the features under the finger. */
+  onPress?(pressed: Record<string, unknown>[]): void;
+}
+
+export interface MarkerProps {
+  at: LatLng;
+  children: ReactElement;
+}

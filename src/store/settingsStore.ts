@@ -1,0 +1,28 @@
+import type { HazardType } from '@truck-nav/core';
+import { createSaved } from './persistence';
+import type { Waypoint } from './tripStore';
+
+interface Settings {
+  /** The map SDK's telemetry. The app has no analytics of its own. */
+  analytics: boolean;
+  hiddenTypes: HazardType[];
+  showDocks: boolean;
+  muted: boolean;
+  northUp: boolean;
+  recentPlaces: Waypoint[];
+}
+
+const DEFAULTS: Settings = {
+  analytics: false,
+  hiddenTypes: [],
+  showDocks: true,
+  muted: false,
+  northUp: false,
+  recentPlaces: [],
+};
+
+export const useSettingsStore = createSaved(DEFAULTS, {
+  name: 'settings',
+  version: 1,
+  fields: Object.keys(DEFAULTS) as (keyof Settings)[],
+});
