@@ -73,3 +73,8 @@ export async function serve(dataDir, env = {}, command = ['serve']) {
     },
   };
 }
+
+/** A Jest test that needs the real files, and says so if it is skipped. */
+export function testWithRealData(name, body) {
+  return hasRealData ? test(name, body) : test.skip(`${name} (REAL_DATA_DIR holds no files)`, body);
+}

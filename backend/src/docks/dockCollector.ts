@@ -12,7 +12,7 @@ import { groupLinked, nearbyLinks } from '../geo/groupLinked';
 import { locate } from '../geo/locate';
 import { pointKey, ringContains } from '../geo/rings';
 import { roundPoint } from '../hazards/placement';
-import { OSM_SOURCE, type OsmArea, type OsmCollector, type Tags } from '../osm/types';
+import { type OsmArea, type OsmCollector, type Tags } from '../osm/types';
 import type { Suburbs } from '../services/geocode/Suburbs';
 import { categoryOf, dockDetails, isBay } from './dockTags';
 
@@ -67,7 +67,6 @@ function toDock(sites: Site[], roads: Roads): Draft<Dock> | undefined {
       ) || undefined,
     maxHeightM: lowest(details.map(({ maxHeightM }) => maxHeightM)),
     maxLengthM: lowest(details.map(({ maxLengthM }) => maxLengthM)),
-    source: OSM_SOURCE,
   };
 }
 

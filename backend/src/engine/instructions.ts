@@ -79,10 +79,10 @@ const signText = (...parts: (SignPart | undefined)[]): string | undefined =>
 
 export function toInstruction(step: EngineManeuver): Instruction {
   const maneuver = MANEUVER_OF_TYPE.get(step.type) ?? 'straight';
-  // The engine lists a route number before the street's name, and says "Move" for a slight turn.
+  // The engine lists a route number with the street's name, and says "Move" for a slight turn.
   const text = step.instruction
     .replace(/\.$/, '')
-    .replace(/\b[A-Z]{0,2}\d+\//g, '')
+    .replace(/\b[A-Z]{0,2}\d+\/|\/[A-Z]{0,2}\d+\b/g, '')
     .replace(/^Move /, 'Bear ');
   const names = step.begin_street_names ?? step.street_names;
   return {

@@ -5,7 +5,7 @@ import type { Draft } from '../db/SyncTable';
 import { groupLinked, nearbyLinks } from '../geo/groupLinked';
 import { locate } from '../geo/locate';
 import { pointKey } from '../geo/rings';
-import { OSM_SOURCE, type OsmCollector, type OsmWay } from '../osm/types';
+import { type OsmCollector, type OsmWay } from '../osm/types';
 import { middleOf, onLines } from './placement';
 import { mentionsLimit, restrictionsOf, type Restriction, type Rule } from './restrictions';
 import { levelOf, roadTraits, type RoadTraits } from './roadTraits';
@@ -77,7 +77,6 @@ function toHazard(pieces: Piece[]): Draft<Hazard> | undefined {
     direction: directed ? 'forward' : undefined,
     atPoint: spot ? true : undefined,
     minor: minor || undefined,
-    source: OSM_SOURCE,
   };
 }
 

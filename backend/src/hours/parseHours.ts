@@ -42,7 +42,10 @@ function readSpan([, hour1, minute1, half1, hour2, minute2, half2]: RegExpExecAr
     !half && !minute && Number(hour) <= 12;
   if (unclear(hour1, minute1, half1) || unclear(hour2, minute2, half2)) return undefined;
   const [open, close] = [clockTime(hour1, minute1, half1), clockTime(hour2, minute2, half2)];
-  return open && close ? [open, close] : undefined;
+  // So could "9:00-5:00", where "09:00-05:00" and "22:00-6:00" could not.
+  const mayBeAfternoon =
+    !half2 && hour2.length === 1 && Number(hour1) <= 12 && Number(hour2) < Number(hour1);
+  return open && close && !mayBeAfternoon ? [open, close] : undefined;
 }
 
 function readDays(firstWord: string, lastWord = firstWord): number[] | undefined {

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { join } from 'node:path';
 import { version } from '../../package.json';
@@ -27,7 +27,7 @@ export async function buildServer(
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL },
     // Fastify's own request log holds the URL, which would give away searches and positions.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,
   });
   server.setValidatorCompiler(validatorCompiler);

@@ -6,7 +6,7 @@ import { readExtract } from './readExtract';
 const WRITE_CHARS = 1 << 16;
 
 async function* elementsOf(path: string): AsyncGenerator<Element, undefined> {
-  for await (const batch of readExtract(path, { withVersions: true })) yield* batch;
+  for await (const batch of readExtract(path)) yield* batch;
 }
 
 async function* mergedXml(paths: string[]): AsyncGenerator<string> {

@@ -1,43 +1,14 @@
 import { createReadStream, statSync } from 'node:fs';
-import { finished } from 'node:stream/promises';
-import { OSMTransform } from 'osm-pbf-parser-node';
 import { SaxesParser } from 'saxes';
 import { InputError } from '../errors';
 import { compareElements, type Element } from './elements';
+import { readPbf } from './readPbf';
 
 const CHUNK_BYTES = 256 * 1024;
 
-export interface ReadOptions {
-  /** Versions are needed only to merge files, and slow the reading. */
-  withVersions?: boolean;
-  onBytes?(count: number): void;
-}
+type OnBytes = (count: number) => void;
 
-type PbfItem = Element & { lon: number; info?: { version?: number } };
-
-async function* readPbf(
-  path: string,
-  { withVersions = false, onBytes }: ReadOptions,
-): AsyncGenerator<Element[]> {
-  // The parser throws from inside write(), where a pipe could not catch it, so it is fed by hand.
-  const parser = new OSMTransform({ withTags: true, withInfo: withVersions });
-  for await (const chunk of createReadStream(path, { highWaterMark: CHUNK_BYTES })) {
-    parser.write(chunk);
-    onBytes?.(chunk.length);
-    for (let block: PbfItem[] | null; (block = parser.read());) {
-      // The file's header comes through as an item with no type.
-      const items = block.filter(item => item.type);
-      for (const item of items) {
-        item.version = item.info?.version ?? 1;
-        if (item.type === 'node') item.lng = item.lon;
-      }
-      yield items;
-    }
-  }
-  await finished(parser.end().resume());
-}
-
-async function* readXml(path: string, { onBytes }: ReadOptions): AsyncGenerator<Element[]> {
+async function* readXml(path: string, onBytes?: OnBytes): AsyncGenerator<Element[]> {
   const parser = new SaxesParser();
   let done: Element[] = [];
   let open: Element | undefined;
@@ -84,13 +55,10 @@ export function checkExtract(path: string): number {
 }
 
 /** Streams a file's elements in batches: nodes, ways, then relations, each by rising id. */
-export async function* readExtract(
-  path: string,
-  options: ReadOptions = {},
-): AsyncGenerator<Element[]> {
+export async function* readExtract(path: string, onBytes?: OnBytes): AsyncGenerator<Element[]> {
   let last: Element | undefined;
   try {
-    for await (const batch of (path.endsWith('.pbf') ? readPbf : readXml)(path, options)) {
+    for await (const batch of (path.endsWith('.pbf') ? readPbf : readXml)(path, onBytes)) {
       for (const element of batch) {
         if (last && compareElements(last, element) >= 0) {
           throw new InputError(

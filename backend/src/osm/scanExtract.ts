@@ -67,7 +67,7 @@ export async function scanExtract(
   }
 
   try {
-    for await (const batch of readExtract(path, { onBytes })) batch.forEach(take);
+    for await (const batch of readExtract(path, onBytes)) batch.forEach(take);
   } finally {
     shapes.close();
   }

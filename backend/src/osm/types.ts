@@ -36,5 +36,3 @@ export interface OsmCollector<Result = void> {
   area?(area: OsmArea): void;
   finish(): Result;
 }
-
-export const OSM_SOURCE = 'OpenStreetMap';

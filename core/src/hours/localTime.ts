@@ -1,5 +1,11 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
+import type {} from 'moment-timezone';
+// This entry adds the functions without the world's zones, which would be 700 kB.
+import 'moment-timezone/moment-timezone';
 import type { Timezone } from '../model';
+import zones from './zones.json';
+
+moment.tz.add(zones);
 
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 24 * 60;

@@ -16,7 +16,7 @@ export const map = {
   showCoverage: 'Show the covered area',
   myLocation: 'Show my location',
   yourTruck: 'Your truck',
-  label: '{{status}} · {{limit}}',
+  label: '{{status}} • {{limit}}',
   cluster: '{{total}} hazards, the worst {{status}}. Zoom in',
   dockPin: 'Dock, {{name}}',
   pin: 'Dropped pin',

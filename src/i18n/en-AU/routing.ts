@@ -37,7 +37,7 @@ export const routing = {
   avoiding: 'Avoiding {{name}}',
   stopAvoiding: 'Stop avoiding {{name}}',
   couldNotAvoid: 'There is no better way round {{name}}',
-  arrive: '{{distance}} · arrive {{time}}',
+  arrive: '{{distance}} • arrive {{time}}',
   via: 'Via {{road}}',
   extra: '+{{time}}',
   noHazards: 'No recorded hazards',

@@ -23,7 +23,7 @@ export const settings = {
   backToMap: 'Back to the map',
   widget: {
     setUp: 'Set up truck profile',
-    title: 'Within 50 km · {{height}}',
+    title: 'Within 50 km • {{height}}',
     updated: 'Updated {{time}}',
   },
 } as const;

@@ -67,15 +67,13 @@ export function Surface({
       const how = { duration, essential: true };
       if ('bounds' in target) {
         const { west, south, east, north } = target.bounds;
-        map
-          .setPadding(NO_PADDING)
-          .fitBounds([west, south, east, north], {
-            ...how,
-            padding,
-            bearing: 0,
-            pitch: 0,
-            linear: true,
-          });
+        map.setPadding(NO_PADDING).fitBounds([west, south, east, north], {
+          ...how,
+          padding,
+          bearing: 0,
+          pitch: 0,
+          linear: true,
+        });
         return;
       }
       const {

@@ -1,4 +1,4 @@
-import { foldWords, localMoment, type LatLng, type Shift } from '@truck-nav/core';
+import { foldWords, type LatLng, type Shift } from '@truck-nav/core';
 import moment from 'moment';
 import { locate, type Region } from '../../geo/locate';
 import { parseQuantity, type Unit } from '../../hazards/quantities';
@@ -88,20 +88,14 @@ export class Cells {
   /** A time with no zone is taken to be where the row is. */
   instant(field: string, { timezone }: Region): string | undefined {
     const parse = (text: string) => {
-      const parsed = moment.parseZone(
-        text
-          .replace(/\b0(\d[/.:-]|\d )/g, /^\d{4}-/.test(text) ? '$&' : '$1')
-          .replace(/:(\d)\b/g, ':0$1'),
-        [moment.ISO_8601, ...DATE_FORMATS],
-        true,
-      );
-      if (!parsed.isValid()) return undefined;
-      const hasZone = /(z|[+-]\d\d:?\d\d)$/i.test(text) && /\d:\d/.test(text);
-      return (
-        hasZone
-          ? parsed
-          : parsed.utcOffset(localMoment(timezone, parsed.valueOf()).utcOffset(), true)
-      ).toISOString();
+      // Strict parsing takes "D" to mean no leading zero.
+      const unpadded = text.replace(/(?<![\d:])0(?=[1-9]\D|[1-9]$)/g, '');
+      const readings = [
+        () => moment.tz(text, moment.ISO_8601, true, timezone),
+        () => moment.tz(unpadded, DATE_FORMATS, true, timezone),
+      ];
+      for (const read of readings) if (read().isValid()) return read().toISOString();
+      return undefined;
     };
     return this.read(field, parse, 'a date, with the day first or as 2027-01-31');
   }

@@ -23,8 +23,9 @@ export interface Table {
 export type HeaderScore = (cells: string[]) => number;
 
 const asText = (value: unknown): string =>
+  // A spreadsheet's dates have no zone.
   value instanceof Date
-    ? value.toISOString()
+    ? value.toISOString().slice(0, -1)
     : typeof value === 'object' && value
       ? JSON.stringify(value)
       : String(value ?? '').trim();

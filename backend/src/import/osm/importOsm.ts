@@ -68,6 +68,7 @@ function commitMap(
 ) {
   const [roads, places] = [new Roads(dir), new Places(dir)];
   const suburbs = new Suburbs([...catalogue.localities, ...places.localities()]);
+  const source = demo ? 'Demo town' : 'OpenStreetMap';
   const changes = catalogue.commit(() => {
     for (const owner of catalogue.hazards.owners().filter(name => name !== OSM_OWNER)) {
       catalogue.hazards.replace(
@@ -77,10 +78,13 @@ function commitMap(
     }
     catalogue.setMap({ id, bounds: built.bounds, demo });
     return {
-      hazards: catalogue.hazards.replace(OSM_OWNER, built.hazards),
+      hazards: catalogue.hazards.replace(
+        OSM_OWNER,
+        built.hazards.map(hazard => ({ ...hazard, source })),
+      ),
       docks: catalogue.docks.replace(
         OSM_OWNER,
-        built.docks.map(dock => withSuburb(dock, suburbs)),
+        built.docks.map(dock => withSuburb({ ...dock, source }, suburbs)),
       ),
     };
   });

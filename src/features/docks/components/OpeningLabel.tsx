@@ -16,7 +16,7 @@ export function OpeningLabel({ dock }: { dock: Dock }) {
     <Tag
       tone={tone}
       icon={icon}
-      text={isClosed ? `${t('docks.opening.closed')} · ${text}` : text}
+      text={isClosed ? `${t('docks.opening.closed')} • ${text}` : text}
     />
   );
 }

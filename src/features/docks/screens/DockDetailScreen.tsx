@@ -65,7 +65,7 @@ export function DockDetailScreen({ navigation, route: { params } }: ScreenProps<
       <DockHours dock={dock} />
       <BlockedNearby dock={dock} />
       <Text variant="caption" muted>
-        {provenance.filter(Boolean).join(' · ')}
+        {provenance.filter(Boolean).join(' • ')}
       </Text>
       <DemoNotice />
     </Screen>

@@ -38,7 +38,7 @@ export function misfits(dock: Dock, truck: Truck): string[] {
 }
 
 export function dockSubtitle({ name, business, suburb, state }: Dock): string {
-  return [business !== name && business, `${suburb} ${state}`.trim()].filter(Boolean).join(' · ');
+  return [business !== name && business, `${suburb} ${state}`.trim()].filter(Boolean).join(' • ');
 }
 
 export function dockWaypoint(dock: Dock): Waypoint {

@@ -5,7 +5,7 @@ import { Fill, Icon, Row, STATUS_ICONS, Text, Touchable } from '../../../shared/
 import { formatDistance } from '../../../shared/format';
 import { RADIUS, SPACE, useColours } from '../../../shared/theme';
 import { showHazard } from '../../../store/selectionStore';
-import { SignPlate, announcement, reasonText, spareText } from '../../hazards';
+import { SignPlate, reasonText, spareText } from '../../hazards';
 
 interface Props {
   hazard: Hazard;
@@ -22,7 +22,6 @@ export function HazardCard({ hazard, classification, aheadM, passesAtMs }: Props
   const distance = aheadM < 10 ? t('guidance.now') : formatDistance(aheadM);
   return (
     <Touchable
-      accessibilityLabel={`${announcement(hazard, status)}, ${distance}`}
       onPress={() => showHazard(hazard, passesAtMs)}
       style={[styles.card, { backgroundColor: fill }]}
     >
@@ -36,7 +35,7 @@ export function HazardCard({ hazard, classification, aheadM, passesAtMs }: Props
             </Text>
           </Row>
           <Text variant="label" colour={onFill} maxScale={1.3}>
-            {t(`common.status.${status}`)} ·{' '}
+            {t(`common.status.${status}`)} •{' '}
             {reason.kind === 'limit' ? spareText(reason.check) : reasonText(hazard, classification)}
           </Text>
         </Fill>

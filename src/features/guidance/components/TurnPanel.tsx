@@ -70,7 +70,7 @@ export function TurnPanel() {
     aheadM < SIGN_WITHIN_M &&
     [step.exitNumber && t('guidance.exit', { number: step.exitNumber }), step.sign]
       .filter(Boolean)
-      .join('  ·  ');
+      .join('  •  ');
   const wordsOf = ({ maneuver, text }: typeof step) =>
     maneuver === 'arrive' ? t('guidance.destination') : text;
   return (

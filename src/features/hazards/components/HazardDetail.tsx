@@ -98,7 +98,7 @@ export function HazardDetail({ hazard, passesAtMs }: { hazard: Hazard; passesAtM
       )}
       {hazard.notes ? <Text>{hazard.notes}</Text> : null}
       <Text variant="caption" muted>
-        {facts.filter(Boolean).join(' · ')}
+        {facts.filter(Boolean).join(' • ')}
       </Text>
       <DemoNotice />
       <Button

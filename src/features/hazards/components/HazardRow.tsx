@@ -1,10 +1,10 @@
 import type { Classification, Hazard } from '@truck-nav/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Fill, Row, Text, Touchable, Wrap } from '../../../shared/components';
+import { Fill, Row, Text, Touchable } from '../../../shared/components';
 import { RADIUS, SPACE, useColours } from '../../../shared/theme';
 import { showHazard } from '../../../store/selectionStore';
-import { announcement, reasonText } from '../utils/wording';
+import { reasonText } from '../utils/wording';
 import { HazardMark } from './HazardMark';
 
 interface Props {
@@ -19,22 +19,18 @@ export function HazardRow({ hazard, classification, where, passesAtMs }: Props) 
   const { t } = useTranslation();
   const { status } = classification;
   return (
-    <Touchable
-      accessibilityLabel={`${announcement(hazard, status)}, ${where}`}
-      onPress={() => showHazard(hazard, passesAtMs)}
-      style={styles.row}
-    >
+    <Touchable onPress={() => showHazard(hazard, passesAtMs)} style={styles.row}>
       <Row gap={12}>
         <HazardMark type={hazard.type} status={status} />
         <Fill>
           <Text variant="strong">{hazard.name}</Text>
-          <Wrap rowGap={0}>
-            <Text variant="label" colour={useColours().tones[status].text}>
-              {t(`common.status.${status}`)} · {reasonText(hazard, classification)}
-            </Text>
-          </Wrap>
+
+          <Text variant="label" colour={useColours().tones[status].text}>
+            {t(`common.status.${status}`)} • {reasonText(hazard, classification)}
+          </Text>
+
           <Text variant="caption" muted>
-            {[t(`hazards.type.${hazard.type}`), where].filter(Boolean).join(' · ')}
+            {[t(`hazards.type.${hazard.type}`), where].filter(Boolean).join(' • ')}
           </Text>
         </Fill>
       </Row>

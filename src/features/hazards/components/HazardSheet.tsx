@@ -65,7 +65,7 @@ function OpenSheet({ hazard, passesAtMs }: { hazard: Hazard; passesAtMs?: number
                 </Text>
               </View>
               <Text variant="label" muted>
-                {subtitle.filter(Boolean).join(' · ')}
+                {subtitle.filter(Boolean).join(' • ')}
               </Text>
             </Fill>
             <IconButton icon="close" label={t('common.close')} onPress={closeHazard} />

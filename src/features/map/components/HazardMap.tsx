@@ -37,7 +37,7 @@ export function HazardMap({
   choices,
   onChoose,
   onRoute,
-  routeOnly,
+  avoided,
   docks,
   following,
   children,
@@ -49,7 +49,7 @@ export function HazardMap({
   const [view, setView] = useState<MapView>();
   const [area, setArea] = useState<MapArea>();
   const zoom = useRef(0);
-  const { markers, clusters, features } = useMapContent(area, { onRoute, routeOnly, docks });
+  const { markers, clusters, features } = useMapContent(area, { onRoute, avoided, docks });
   const words = useMemo(() => wordLayers(colours, dark), [colours, dark]);
   const open = useCallback(
     (hazard: Hazard) =>

@@ -1,4 +1,12 @@
-import { contains, viewHazards, type Dock, type JudgedHazard, type MapArea } from '@truck-nav/core';
+import {
+  STREET_ZOOM,
+  contains,
+  viewHazards,
+  type Dock,
+  type Hazard,
+  type JudgedHazard,
+  type MapArea,
+} from '@truck-nav/core';
 import { useMemo } from 'react';
 import { useMinute } from '../../../shared/hooks/useMinute';
 import { useDockStore } from '../../../store/dockStore';
@@ -13,15 +21,15 @@ const MAX_DOCK_PINS = 400;
 export interface ContentOptions {
   /** Drawn whatever the chips say, as the route judged them. */
   onRoute?: JudgedHazard[];
-  /** Leaves out every hazard that is not on the route. */
-  routeOnly?: boolean;
+  /** What the route went round. Given this, the map leaves other hazards out until it is zoomed to the street. */
+  avoided?: Hazard[];
   docks?: boolean;
 }
 
 /** The hazards and docks of the loaded area. It does not depend on the truck's position. */
 export function useMapContent(
   area: MapArea | undefined,
-  { onRoute, routeOnly, docks: wantsDocks }: ContentOptions,
+  { onRoute, avoided, docks: wantsDocks }: ContentOptions,
 ) {
   const hazards = useHazardStore();
   const allDocks = useDockStore(state => state.docks);
@@ -41,20 +49,23 @@ export function useMapContent(
 
   return useMemo(() => {
     const around =
-      area && !routeOnly
+      area && (!avoided || area.zoom >= STREET_ZOOM)
         ? viewHazards(hazards.index, area, hiddenTypes, truck, nowMs)
         : { markers: [], clusters: [] };
     const judged = (onRoute ?? []).map(({ hazard, classification }) => ({
       hazard,
       status: classification.status,
     }));
+    const bypassed = (avoided ?? []).map(hazard => ({ hazard, status: 'blocked' as const }));
     const markers = [
-      ...new Map([...around.markers, ...judged].map(marker => [marker.hazard.id, marker])).values(),
+      ...new Map(
+        [...around.markers, ...bypassed, ...judged].map(marker => [marker.hazard.id, marker]),
+      ).values(),
     ];
     return {
       markers,
       clusters: around.clusters,
       features: toFeatures(markers, around.clusters, docks, area?.zoom ?? 0),
     };
-  }, [area, hazards, hiddenTypes, truck, nowMs, docks, onRoute, routeOnly]);
+  }, [area, hazards, hiddenTypes, truck, nowMs, docks, onRoute, avoided]);
 }

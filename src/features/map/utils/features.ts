@@ -64,7 +64,7 @@ export function toFeatures(markers: Marker[], clusters: Cluster[], docks: Dock[]
   };
   const hazards = markers.map(marker => {
     const { hazard, status } = marker;
-    const text = zoom >= STRETCH_ZOOM ? labelOf(marker) : '';
+    const text = zoom >= STRETCH_ZOOM ? labelOf(marker) : undefined;
     return pointFeature(hazard, {
       hazardId: hazard.id,
       status,

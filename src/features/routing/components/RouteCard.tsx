@@ -24,12 +24,10 @@ export function RouteCard({
   const isChosen = useTripStore(trip => trip.route === route);
   const { hazards } = useRouteCheck(route);
   const time = formatTimeAt(useArrivalMs(route), useMinute(), route.destination.timezone);
-  const counts = [...STATUSES]
-    .reverse()
-    .map(status => ({
-      status,
-      count: hazards.filter(judged => judged.classification.status === status).length,
-    }));
+  const counts = [...STATUSES].reverse().map(status => ({
+    status,
+    count: hazards.filter(judged => judged.classification.status === status).length,
+  }));
   const marks = {
     toll: route.hasToll,
     unsealed: route.hasUnsealed,
@@ -76,7 +74,7 @@ export function RouteCard({
           {hazards.length === 0 && <Text variant="caption">{t('routing.noHazards')}</Text>}
         </Wrap>
         <Text variant="caption" muted>
-          {notes.filter(Boolean).join(' · ')}
+          {notes.filter(Boolean).join(' • ')}
         </Text>
       </View>
     </Touchable>

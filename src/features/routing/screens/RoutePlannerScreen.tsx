@@ -109,6 +109,7 @@ export function RoutePlannerScreen({ navigation }: ScreenProps<'RoutePlanner'>) 
         choices={choices}
         onChoose={chosen => useTripStore.setState({ route: chosen })}
         onRoute={check?.hazards}
+        avoided={choices[0]?.avoided?.hazards}
         clearance={clearance}
         onLongPress={setPin}
       >

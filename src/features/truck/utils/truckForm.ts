@@ -73,5 +73,5 @@ export const toProfile = (values: TruckValues): TruckProfile => ({
 });
 
 export function truckSize({ heightM, widthM, massT }: TruckProfile): string {
-  return [formatMetres(heightM), formatMetres(widthM), formatTonnes(massT)].join(' · ');
+  return [formatMetres(heightM), formatMetres(widthM), formatTonnes(massT)].join(' • ');
 }

@@ -1,0 +1,146 @@
+// The Node parsers of this format fail on extracts whose contributor fields were removed, so the
+// blocks are read here, field by field, with the pbf library.
+import { open } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { inflate } from 'node:zlib';
+import { PbfReader } from 'pbf';
+import type { Element } from './elements';
+import type { Tags } from './types';
+
+// The format's own limits.
+const MAX_HEADER_BYTES = 64 * 1024;
+const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
+const MEMBER_TYPES = ['node', 'way', 'relation'];
+
+interface Block {
+  strings: string[];
+  granularity: number;
+  latOffset: number;
+  lngOffset: number;
+  groups: Uint8Array[];
+}
+
+function readDeltas(pbf: PbfReader): number[] {
+  const values = pbf.readPackedSVarint();
+  for (let at = 1; at < values.length; at++) values[at] += values[at - 1];
+  return values;
+}
+
+const degrees = ({ granularity }: Block, offset: number, value: number): number =>
+  (offset + granularity * value) / 1e9;
+
+function readDenseNodes(pbf: PbfReader, block: Block, elements: Element[]): void {
+  const columns: Record<number, number[]> = { 1: [], 5: [], 8: [], 9: [], 10: [] };
+  pbf.readMessage(field => {
+    if (field === 5)
+      pbf.readMessage(info => void (info === 1 && (columns[5] = pbf.readPackedVarint())), null);
+    else if (field in columns)
+      columns[field] = field === 10 ? pbf.readPackedVarint() : readDeltas(pbf);
+  }, null);
+  const { 1: ids, 5: versions, 8: lats, 9: lngs, 10: pairs } = columns;
+  for (let at = 0, pair = 0; at < ids.length; at++, pair++) {
+    let tags: Record<string, string> | undefined;
+    for (; pairs[pair]; pair += 2)
+      (tags ??= {})[block.strings[pairs[pair]]] = block.strings[pairs[pair + 1]];
+    const [lat, lng] = [
+      degrees(block, block.latOffset, lats[at]),
+      degrees(block, block.lngOffset, lngs[at]),
+    ];
+    elements.push({ type: 'node', id: ids[at], version: versions[at] ?? 1, lat, lng, tags });
+  }
+}
+
+function readElement(pbf: PbfReader, block: Block, type: Element['type']): Element {
+  const lists: number[][] = [];
+  let [id, version] = [0, 1];
+  pbf.readMessage(field => {
+    if (field === 1) id = type === 'node' ? pbf.readSVarint() : pbf.readVarint(true);
+    else if (field === 4)
+      pbf.readMessage(info => void (info === 1 && (version = pbf.readVarint())), null);
+    else if (type === 'node' && field > 4) lists[field] = [pbf.readSVarint()];
+    else
+      lists[field] = field === (type === 'way' ? 8 : 9) ? readDeltas(pbf) : pbf.readPackedVarint();
+  }, null);
+  const tags: Record<string, string> = {};
+  lists[2]?.forEach((key, at) => (tags[block.strings[key]] = block.strings[lists[3][at]]));
+  const common: { id: number; version: number; tags: Tags } = { id, version, tags };
+  if (type === 'way') return { type, id, version, tags, refs: lists[8] ?? [] };
+  if (type === 'node')
+    return {
+      type,
+      ...common,
+      lat: degrees(block, block.latOffset, lists[8][0]),
+      lng: degrees(block, block.lngOffset, lists[9][0]),
+    };
+  const members = (lists[9] ?? []).map((ref, at) => ({
+    ref,
+    type: MEMBER_TYPES[lists[10][at]],
+    role: block.strings[lists[8][at]],
+  }));
+  return { type, ...common, members };
+}
+
+function readBlock(bytes: Uint8Array): Element[] {
+  const block: Block = { strings: [], granularity: 100, latOffset: 0, lngOffset: 0, groups: [] };
+  const pbf = new PbfReader(bytes);
+  pbf.readFields(field => {
+    if (field === 1) pbf.readMessage(() => void block.strings.push(pbf.readString()), null);
+    else if (field === 2) block.groups.push(pbf.readBytes());
+    else if (field === 17) block.granularity = pbf.readVarint();
+    else if (field === 19) block.latOffset = pbf.readVarint(true);
+    else if (field === 20) block.lngOffset = pbf.readVarint(true);
+  }, null);
+  const elements: Element[] = [];
+  for (const group of block.groups.map(groupBytes => new PbfReader(groupBytes))) {
+    group.readFields(field => {
+      if (field === 2) readDenseNodes(group, block, elements);
+      else if (field <= 4)
+        elements.push(
+          readElement(group, block, field === 1 ? 'node' : field === 3 ? 'way' : 'relation'),
+        );
+    }, null);
+  }
+  return elements;
+}
+
+async function unpack(blob: Buffer): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  new PbfReader(blob).readFields(
+    (field, _, pbf) => void ((field === 1 || field === 3) && (parts[field] = pbf.readBytes())),
+    null,
+  );
+  if (!parts[1] && !parts[3]) throw new Error('a block is not packed with zlib');
+  return parts[1] ?? promisify(inflate)(parts[3], { maxOutputLength: MAX_BLOCK_BYTES });
+}
+
+export async function* readPbf(
+  path: string,
+  onBytes?: (count: number) => void,
+): AsyncGenerator<Element[]> {
+  const file = await open(path);
+  let left = (await file.stat()).size;
+  async function take(length: number, most: number): Promise<Buffer> {
+    if (length > most) throw new Error('it has no valid block header');
+    if (length > left) throw new Error('it ends in the middle of a block');
+    left -= length;
+    onBytes?.(length);
+    return (await file.read(Buffer.allocUnsafe(length), 0, length)).buffer;
+  }
+  try {
+    while (left > 0) {
+      const header = { type: '', size: 0 };
+      new PbfReader(await take((await take(4, 4)).readUInt32BE(), MAX_HEADER_BYTES)).readFields(
+        (field, _, pbf) => {
+          if (field === 1) header.type = pbf.readString();
+          else if (field === 3) header.size = pbf.readVarint();
+        },
+        null,
+      );
+      if (!header.type.startsWith('OSM')) throw new Error('it has no valid block header');
+      const blob = await take(header.size, MAX_BLOCK_BYTES);
+      if (header.type === 'OSMData') yield readBlock(await unpack(blob));
+    }
+  } finally {
+    await file.close();
+  }
+}

@@ -1,0 +1,156 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { realData, scratchDir, testWithRealData } from '../../test/product';
+import { Catalogue } from '../src/db/Catalogue';
+import { importDocks, importHazards } from '../src/import/files/importFile';
+
+const scratch = scratchDir();
+afterAll(() => rmSync(scratch, { recursive: true }));
+
+let imports = 0;
+async function load(
+  content,
+  {
+    name = 'rows.csv',
+    table = 'hazards',
+    data = join(scratch, `data${imports++}`),
+    path = join(scratch, name),
+    ...options
+  } = {},
+) {
+  if (content !== undefined) writeFileSync(path, content);
+  const changes = await (table === 'docks' ? importDocks : importHazards)(path, {
+    data,
+    map: {},
+    set: {},
+    source: 'rows',
+    ...options,
+  });
+  const catalogue = Catalogue.open(data);
+  const rows = catalogue[table].ownedBy('file:rows');
+  catalogue.close();
+  return { changes, rows, data };
+}
+
+const CLEAN =
+  'id,type,name,lat,lng,clearanceM,updatedAt\n7,low_bridge,Bridge St,-33.8712,151.2043,4.2,2025-03-02';
+
+test.each([
+  [
+    'semicolons and decimal commas',
+    'ID;Type;Name;Latitude;Longitude;Clearance (m);Last Updated\r\n7;Low Bridge;Bridge St;-33,8712;151,2043;4,2;02/03/2025\r\n',
+  ],
+  [
+    'a title, empty rows and tabs',
+    '\uFEFFCouncil bridges\n\nid\ttype\tname\tlat\tlon\theight_mm\tupdated\n\t\t\n7\tbridge\tBridge St\t-33.8712\t151.2043\t4200\t2 Mar 2025\n\n',
+  ],
+  [
+    'units in cells and a full state name',
+    'id,name,state,y,x,clearance,mass limit,date\n7,"Bridge St",New South Wales,33.8712 S,151.2043 E,4200 mm,n/a,2-3-2025',
+  ],
+])('%s gives the same row as a clean file', async (_kind, content) => {
+  expect((await load(content)).rows).toEqual((await load(CLEAN)).rows);
+});
+
+test('GeoJSON gives the same row', async () => {
+  const properties = { id: 7, name: 'Bridge St', clearance: 4.2, updated: '2025-03-02' };
+  const feature = {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [151.2043, -33.8712] },
+    properties,
+  };
+  const { rows } = await load(JSON.stringify({ type: 'FeatureCollection', features: [feature] }), {
+    name: 'rows.geojson',
+  });
+  expect(rows).toEqual((await load(CLEAN)).rows);
+  expect(rows).toMatchObject([
+    { clearanceM: 4.2, state: 'NSW', updatedAt: '2025-03-01T13:00:00.000Z' },
+  ]);
+});
+
+test('a spreadsheet gives the same row', async () => {
+  const { default: writeXlsxFile } = require('write-excel-file/node');
+  const path = join(scratch, 'rows.xlsx');
+  const sheet = [
+    ['Bridges'],
+    ['Id', 'Name', 'Lat', 'Long', 'Clearance', 'Updated'],
+    [
+      7,
+      'Bridge St',
+      -33.8712,
+      151.2043,
+      4.2,
+      { value: new Date('2025-03-02'), format: 'dd/mm/yyyy' },
+    ],
+  ];
+  await writeXlsxFile(sheet).toFile(path);
+  expect((await load(undefined, { path })).rows).toEqual((await load(CLEAN)).rows);
+});
+
+test.each([
+  ['8,low_bridge,B,151.2,-33.8,4.2,', 'line 3: lat and lng are swapped'],
+  ['8,low_bridge,B,-36.8,174.7,4.2,', 'line 3: -36.8, 174.7 is outside Australia'],
+  ['8,low_bridge,B,-33.8,151.2,4200,', 'line 3: clearanceM "4200" is not a limit'],
+  ['8,low_bridge,B,-33.8,151.2,4,2,2025-03-02', 'line 3: it has more cells than the header'],
+  ['7,low_bridge,B,-33.8,151.2,4.2,', 'line 3 has the same id as line 2'],
+])('the row %s stops the import', async (row, cause) => {
+  await expect(load(`${CLEAN}\n${row}`)).rejects.toThrow(cause);
+});
+
+test('a column that looks like a limit is never passed over in silence', async () => {
+  const content = 'type,name,lat,lng,Vert. Clear\nlow_bridge,B,-33.8,151.2,3.9';
+  await expect(load(content)).rejects.toThrow('"Vert. Clear" looks like a limit');
+  expect((await load(content, { map: { clearanceM: 'Vert. Clear' } })).rows[0].clearanceM).toBe(
+    3.9,
+  );
+});
+
+test('importing again changes nothing, and a file that loses most rows needs --force', async () => {
+  const three = `${CLEAN}\n8,low_bridge,B,-33.8,151.2,4,\n9,low_bridge,C,-33.7,151.2,4,`;
+  const { data } = await load(three);
+  expect((await load(three, { data })).changes).toEqual({
+    added: [],
+    changed: [],
+    withdrawn: [],
+    unchanged: 3,
+  });
+  await expect(load(CLEAN, { data })).rejects.toThrow('would withdraw 2');
+  const dry = await load(CLEAN, { data, dryRun: true });
+  expect([dry.changes.withdrawn.length, dry.rows.length]).toEqual([2, 3]);
+  expect((await load(CLEAN, { data, force: true })).rows).toHaveLength(1);
+});
+
+test("a fleet's dock list keeps its hours, gate and zone", async () => {
+  const { rows } = await load(
+    'Dock,Company,Lat,Lng,Hours,Gate lat,Gate lng,Max height\nBay 2,Acme,-31.96,141.46,Sat 6am-2:30pm,-31.961,141.461,4.6 m',
+    { table: 'docks' },
+  );
+  expect(rows).toMatchObject([
+    {
+      name: 'Bay 2',
+      timezone: 'Australia/Broken_Hill',
+      hours: [{ day: 6, open: '06:00', close: '14:30' }],
+      entrance: { lat: -31.961 },
+      maxHeightM: 4.6,
+    },
+  ]);
+});
+
+testWithRealData("Brisbane's bridges and both terminal files import", async () => {
+  const { rows } = await load(undefined, {
+    path: realData('hazards/brisbane-low-bridges.json'),
+    set: { type: 'low_bridge' },
+    ignore: ['SIGNED_CLEARANCE_MAX'],
+  });
+  const lowest = road =>
+    Math.min(
+      ...rows.filter(({ name }) => name.startsWith(road)).map(({ clearanceM }) => clearanceM),
+    );
+  expect([lowest('Muriel'), lowest('Oxley Road')]).toEqual([3.8, 3.6]);
+  const count = async file =>
+    (await load(undefined, { table: 'docks', path: realData(`places/${file}.geojson`) })).rows
+      .length;
+  expect([await count('liquid-fuel-terminals'), await count('intermodal-terminals')]).toEqual([
+    78, 201,
+  ]);
+});

@@ -1,0 +1,249 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { cli, scratchDir, serve, tryCli } from '../../test/product';
+import { Atlas, near, planTrip } from './drawnMap';
+
+const atlas = new Atlas();
+const LOOP = `
+A---B--C--D---E
+    F-----G`;
+const loop = (direct, round = {}, options = {}) =>
+  atlas.draw(LOOP, { AB: {}, BCD: direct, DE: {}, BF: {}, FG: round, GD: {} }, options);
+
+const weakBridge = atlas.draw(
+  `
+A${'-'.repeat(479)}B${'-'.repeat(18)}HCDE
+${' '.repeat(500)}FG`,
+  { ABHC: {}, CD: { maxweight: '20', bridge: 'yes' }, DE: {}, CFGD: {} },
+  { columnM: 1000, rowM: 1000 },
+);
+const heavy = ['44', '68', '145'].map(maxweight => loop({ maxweight }));
+const shortCut = atlas.draw(
+  `
+A-B-----D-E
+
+
+
+  F-----G`,
+  { AB: {}, BD: { highway: 'residential' }, DE: {}, BFGD: {} },
+  { columnM: 100, rowM: 250 },
+);
+const interchange = between =>
+  atlas.draw(
+    `
+          M-N
+A-------B  x  D-------E`,
+    {
+      AB: { highway: 'motorway', maxspeed: '100' },
+      BM: { highway: 'motorway', maxspeed: '100' },
+      MN: { highway: 'motorway', maxspeed: '100', ...between },
+      NDE: { highway: 'motorway', maxspeed: '100' },
+      Bx: { highway: 'motorway_link', oneway: 'yes', maxspeed: '100' },
+      xD: { highway: 'motorway_link', oneway: 'yes', maxspeed: '100' },
+    },
+    { columnM: 100, rowM: 80 },
+  );
+const [openMotorway, lowMotorway] = [interchange({}), interchange({ maxheight: '4.1' })];
+const gravel = loop({ surface: 'gravel', maxspeed: undefined, highway: 'unclassified' });
+const onlyGravel = atlas.draw('A---B', { AB: { surface: 'gravel' } });
+const farCurfew = atlas.draw(
+  `A${'-'.repeat(59)}BDE\n${' '.repeat(60)}FG`,
+  { AB: {}, BD: { 'hgv:conditional': 'no @ (20:00-06:00)' }, DE: {}, BFGD: {} },
+  { columnM: 1000, rowM: 1000 },
+);
+const bridgeInCurfew = loop({ maxheight: '4.0', 'hgv:conditional': 'no @ (20:00-06:00)' });
+const localOrLow = loop({ hgv: 'destination' }, { maxheight: '3.5' });
+const enclave = atlas.draw('A---B---C---D', {
+  AB: {},
+  BC: { hgv: 'destination' },
+  CD: { highway: 'service' },
+});
+const block = atlas.draw(`\nA-B-x-C-D\n  F---G`, { ABxCD: {}, CGFB: {} });
+const ferry = atlas.draw('A-B-----C-D', {
+  AB: {},
+  BC: { highway: undefined, route: 'ferry', motor_vehicle: 'yes', hgv: 'yes' },
+  CD: {},
+});
+const ferryOrRoad = loop({ highway: undefined, route: 'ferry', motor_vehicle: 'yes', hgv: 'yes' });
+const islands = atlas.draw('A-B   C-D', { AB: {}, CD: {} }, { columnM: 500 });
+const turnOff = atlas.draw(`\nA---B---C-D-E\n    F`, {
+  ABC: {},
+  CD: { maxheight: '3.5' },
+  DE: {},
+  BF: {},
+});
+const fileBridge = atlas.draw(
+  `\nA-B-pCq-D-E\n  F-----G`,
+  { AB: {}, BpCqD: {}, DE: {}, BFGD: {} },
+  { columnM: 60 },
+);
+const tramCrossing = atlas.draw(`\n  t\nA-x-B\n  u`, {
+  AxB: {},
+  txu: { railway: 'tram', electrified: 'contact_line' },
+});
+const roundabout = atlas.draw(
+  `\n    P\n    n\nQ--w e--R\n    s\n    S`,
+  { swnes: { junction: 'roundabout' }, Ss: {}, Qw: {}, Pn: {}, Re: {} },
+  { columnM: 30, rowM: 30 },
+);
+
+const scratch = scratchDir();
+const dataDir = join(scratch, 'data');
+let backend;
+const plan = (...trip) => planTrip(backend, ...trip);
+
+beforeAll(async () => {
+  // The file comes first, so its hazard has to be bound when the map arrives.
+  writeFileSync(
+    join(scratch, 'bridges.csv'),
+    `name,lat,lng,clearance\nCouncil <bridge>,${fileBridge.C.lat + 0.0001},${fileBridge.C.lng},3.9`,
+  );
+  cli('import', 'hazards', join(scratch, 'bridges.csv'), '--data', dataDir);
+  cli('import', 'osm', atlas.write(scratch), '--data', dataDir);
+  backend = await serve(dataDir);
+});
+afterAll(async () => {
+  await backend.stop();
+  rmSync(scratch, { recursive: true });
+});
+
+test.each([
+  ['1', 'H'],
+  ['20', 'B'],
+  ['500', 'A'],
+])('a 20 t bridge is avoided from %s km away', async (_km, from) => {
+  expect(await plan(weakBridge, `${from}E`)).toMatchObject({
+    passes: expect.stringContaining('FG'),
+    hazardIdsOnRoute: [],
+  });
+  expect((await plan(weakBridge, `${from}E`, { massT: 15 })).passes).not.toContain('F');
+});
+
+test('limits of 44, 68 and 145 t read back unchanged', async () => {
+  const { items } = await backend.all('hazards');
+  expect(heavy.map(({ C }) => items.find(near(C)).massLimitT)).toEqual([44, 68, 145]);
+  expect((await plan(heavy[2], 'AE', { massT: 145.01 })).passes).toBe('ABDEFG');
+  expect((await plan(heavy[2], 'AE', { massT: 145 })).passes).toBe('ABCDE');
+});
+
+test('a residential short cut that saves two minutes does not tempt a B-double', async () => {
+  expect((await plan(shortCut, 'AE', { lengthM: 26, massT: 62.5 })).passes).toBe('ABDEFG');
+});
+
+test('the route stays on the motorway unless a blocked bridge lies between the ramps', async () => {
+  expect((await plan(openMotorway, 'AE')).passes).toBe('ABDEMN');
+  expect((await plan(lowMotorway, 'AE')).passes).toBe('ABDEx');
+});
+
+test('gravel is used only when it must be, and is marked', async () => {
+  expect((await plan(gravel, 'AE')).passes).toBe('ABDEFG');
+  expect((await plan(onlyGravel, 'AB')).hasUnsealed).toBe(true);
+});
+
+test('a curfew is judged when the truck gets there, an hour after it leaves', async () => {
+  expect((await plan(farCurfew, 'AE', { departAt: '2030-01-09T19:30:00+11:00' })).passes).toContain(
+    'FG',
+  );
+  expect(
+    (await plan(farCurfew, 'AE', { departAt: '2030-01-09T05:30:00+11:00' })).passes,
+  ).not.toContain('FG');
+});
+
+test("a curfew's end does not clear a bridge on the same road", async () => {
+  expect((await plan(bridgeInCurfew, 'AE', { departAt: '2030-01-09T12:00:00+11:00' })).passes).toBe(
+    'ABDEFG',
+  );
+});
+
+test('a local-access road is never a silent through road, but is the way to a yard behind it', async () => {
+  expect((await plan(localOrLow, 'AE')).blockedHazardIds).toHaveLength(1);
+  expect(await plan(enclave, 'AD')).toMatchObject({
+    blockedHazardIds: [],
+    hazards: [{ exemption: 'local_access' }],
+  });
+});
+
+test("the origin's heading is respected, by a loop and not a U-turn", async () => {
+  expect((await plan(block, 'xA')).passes).toBe('ABx');
+  const { passes, instructions } = await plan(block, 'xA', { headingDeg: 90 });
+  expect(passes).toBe('ABCFGx');
+  expect(instructions.map(step => step.maneuver)).not.toContain('uturn');
+});
+
+test('a ferry is taken only where no road connects', async () => {
+  expect((await plan(ferry, 'AD')).hasFerry).toBe(true);
+  expect((await plan(ferryOrRoad, 'AE')).passes).toBe('ABDEFG');
+});
+
+test('no route names its cause', async () => {
+  expect(await plan(islands, 'AD')).toMatchObject({
+    status: 422,
+    error: { code: 'no_road_between' },
+  });
+  expect((await plan({ ...islands, Z: { lat: -25, lng: 130 } }, 'AZ')).error.code).toBe(
+    'no_road_near_destination',
+  );
+});
+
+test('an unavoidable bridge comes with the last turn-off before it', async () => {
+  const [bridge] = (await plan(turnOff, 'AE')).hazards;
+  expect([bridge.turnOffM, bridge.alongM]).toEqual([200, 400]);
+});
+
+test('a dock 60 m before a bridge is reached directly, and one 60 m after it from the far side', async () => {
+  expect(await plan(fileBridge, 'Ap')).toMatchObject({ passes: 'ABp', hazardIdsOnRoute: [] });
+  const after = await plan(fileBridge, 'Aq', { explain: true });
+  expect(after).toMatchObject({
+    passes: 'ABDFGq',
+    blockedHazardIds: [],
+    avoided: { hazards: [{ clearanceM: 3.9 }] },
+  });
+  expect(after.avoided.extraDistanceM).toBeGreaterThan(300);
+});
+
+test('a tram line that crosses the road is a wire of unknown height', async () => {
+  const { hazards, blockedHazardIds } = await plan(tramCrossing, 'AB');
+  expect(hazards).toMatchObject([{ type: 'overhead_wire', alongM: 100 }]);
+  expect([hazards[0].clearanceM, blockedHazardIds]).toEqual([undefined, []]);
+});
+
+test('turning right at a roundabout is its third exit', async () => {
+  const { instructions, passes } = await plan(roundabout, 'SR');
+  expect(passes).toBe('RSensw');
+  expect(instructions.find(step => step.maneuver === 'roundabout').roundaboutExit).toBe(3);
+});
+
+test('the estimate is never above 100 km/h', async () => {
+  const { distanceM, durationS } = await plan(openMotorway, 'AE');
+  expect((distanceM / (durationS + 1)) * 3.6).toBeLessThanOrEqual(100);
+});
+
+test('the route command prints each format, and warns on standard error', () => {
+  const at = ({ lat, lng }) => `${lat},${lng}`;
+  const route = (points, format, height = '4.3') =>
+    tryCli(
+      'route',
+      at(points.A),
+      at(points.E),
+      '--height',
+      height,
+      '--width',
+      '2.5',
+      '--mass',
+      '20',
+      '--format',
+      format,
+      '--data',
+      dataDir,
+    );
+  expect(JSON.parse(route(turnOff, 'geojson').stdout).geometry.type).toBe('LineString');
+  expect(route(turnOff, 'text')).toMatchObject({
+    stdout: expect.stringContaining('blocked'),
+    stderr: expect.stringContaining('cannot pass: CD Road'),
+  });
+  expect(route(fileBridge, 'gpx', '3').stdout).toContain('<name>Council &#60;bridge&#62;</name>');
+  expect(route(turnOff, 'json', '9')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('heightM'),
+  });
+});

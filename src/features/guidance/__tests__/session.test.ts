@@ -1,0 +1,188 @@
+import { measured, travel } from '@truck-nav/core';
+import { AppState, Vibration } from 'react-native';
+import notifee from 'react-native-notify-kit';
+import Tts from 'react-native-tts';
+import { START, T0, drawRoute } from '../../../../core/test/drawnRoute';
+import { SEMI } from '../../../../core/test/fixtures';
+import { http } from '../../../shared/api/client';
+import { roundaboutArrow } from '../../../shared/components';
+import { useGuidanceStore } from '../../../store/guidanceStore';
+import { receiveFix, useLocationStore } from '../../../store/locationStore';
+import { useProfileStore } from '../../../store/profileStore';
+import { beginGuidance, endTrip, useTripStore } from '../../../store/tripStore';
+import { askForRoute, startGuidance } from '../utils/services';
+
+const said = () => Tts.speak.mock.calls.map(([text]) => text);
+const pass = ms => jest.advanceTimersByTimeAsync(ms);
+let stop;
+let requests;
+
+function start(route) {
+  useTripStore.setState({ route });
+  beginGuidance({ confirmedHazardIds: [], simulated: false });
+}
+
+async function fixAt(point) {
+  await pass(1000);
+  receiveFix({ ...point, atMs: Date.now(), accuracyM: 5, speedMps: 15, headingDeg: 0 });
+  await pass(0);
+}
+
+async function finishPhrases() {
+  for (let phrase = 0; phrase < 5; phrase++) {
+    Tts.finish();
+    await pass(0);
+  }
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: T0 });
+  jest.clearAllMocks();
+  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+  AppState.currentState = 'active';
+  requests = [];
+  // The network is the fault being faked: each request waits until the test settles it.
+  http.defaults.adapter = config =>
+    new Promise((resolve, fail) =>
+      requests.push({
+        atMs: Date.now(),
+        config,
+        fail,
+        answer: data => resolve({ data, status: 200 }),
+      }),
+    );
+  useProfileStore.setState({ profile: SEMI });
+  useLocationStore.setState({ fix: undefined });
+  stop = startGuidance();
+});
+afterEach(async () => {
+  endTrip();
+  stop();
+  await finishPhrases();
+  jest.useRealTimers();
+});
+
+test('a hazard is spoken in full with a buzz, and notifies only in the background', async () => {
+  const route = drawRoute(
+    [['depart', 0, 3000]],
+    [
+      { clearanceM: 4.5, alongM: 1000 },
+      { massLimitT: 45, type: 'weight_limit', alongM: 1010 },
+    ],
+  );
+  start(route);
+  await fixAt(travel(START, 0, 1));
+  expect(said()).toEqual(['Low bridge in 1 kilometre, 4.5 metres, 20 centimetres to spare']);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+  AppState.currentState = 'background';
+  await fixAt(travel(START, 0, 15));
+  expect(notifee.displayNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ body: 'Load limit in 1 kilometre, 45 tonnes, 2.5 tonnes to spare' }),
+  );
+});
+
+test('after a reroute the queued left turn is dropped, and a queued hazard that still applies is spoken', async () => {
+  const hazards = [
+    { clearanceM: 4.5, alongM: 200 },
+    { clearanceM: 4.4, alongM: 900 },
+  ];
+  start(
+    drawRoute(
+      [
+        ['depart', 0, 300],
+        ['left', 270, 900],
+      ],
+      hazards,
+    ),
+  );
+  await fixAt(START);
+  askForRoute();
+  await pass(0);
+  requests[0].answer(
+    drawRoute(
+      [
+        ['depart', 0, 300],
+        ['right', 90, 900],
+      ],
+      hazards,
+    ),
+  );
+  await fixAt(travel(START, 0, 15));
+  await finishPhrases();
+  expect(said()).toEqual([
+    expect.stringContaining('4.5 metres'),
+    expect.stringContaining('4.4 metres'),
+    'In 300 metres, turn right',
+  ]);
+});
+
+test('five minutes off route with no network: one notice, one request at a time, growing delays, and End works', async () => {
+  start(drawRoute([['depart', 0, 9000]]));
+  for (let second = 0; second < 300; second++) {
+    await fixAt(travel(travel(START, 90, 150), 0, second * 15));
+    await finishPhrases();
+    const waiting = requests.filter(({ failed }) => !failed);
+    expect(waiting.length).toBeLessThanOrEqual(1);
+    if (waiting[0] && Date.now() - waiting[0].atMs >= 3000 && second < 200)
+      Object.assign(waiting[0], { failed: true }).fail(new Error('offline'));
+  }
+  const gapsS = requests
+    .slice(1)
+    .map(({ atMs }, at) => Math.round((atMs - requests[at].atMs) / 1000) - 3);
+  expect(gapsS).toEqual([5, 10, 20, 40, 60, 60].map(gap => expect.closeTo(gap, -0.4)));
+  expect(said()).toEqual(['Off route']);
+  endTrip();
+  requests.at(-1).answer(drawRoute([['depart', 0, 500]]));
+  await pass(0);
+  expect([
+    useTripStore.getState().phase,
+    useTripStore.getState().route,
+    useGuidanceStore.getState().live,
+  ]).toEqual(['idle', undefined, undefined]);
+});
+
+test('a profile change that blocks the route interrupts, names the hazard and asks for another route', async () => {
+  start(drawRoute([['depart', 0, 9000]], [{ clearanceM: 4.7, alongM: 8000 }]));
+  await fixAt(START);
+  useProfileStore.setState({ profile: { ...SEMI, heightM: 4.8 } });
+  await pass(1000);
+  expect(Tts.stop).toHaveBeenCalledTimes(1);
+  expect(said().at(-1)).toBe(
+    'Warning. This route is blocked for your truck at Bridge Street rail overpass',
+  );
+  expect(JSON.parse(requests[0].config.data)).toMatchObject({
+    heightM: 4.8,
+    origin: { headingDeg: 0 },
+  });
+});
+
+test('a reroute through a blocked hazard is announced at once', async () => {
+  start(drawRoute([['depart', 0, 9000]]));
+  await fixAt(START);
+  askForRoute();
+  await pass(0);
+  requests[0].answer({
+    ...drawRoute([['depart', 0, 8000]], [{ clearanceM: 4, alongM: 7000 }]),
+    blockedHazardIds: ['h0'],
+  });
+  await pass(100);
+  expect(said().at(-1)).toContain('This route is blocked');
+});
+
+test('the third exit is said in words, and its symbol runs clockwise to the right', async () => {
+  const route = drawRoute([
+    ['depart', 0, 100],
+    [
+      'roundabout',
+      90,
+      500,
+      { text: 'Enter the roundabout and take the 3rd exit', roundaboutExit: 3 },
+    ],
+  ]);
+  start(route);
+  await fixAt(measured(route).pointAt(0));
+  expect(said()).toEqual(['enter the roundabout and take the third exit']);
+  const [path, , , headingDeg] = roundaboutArrow(3);
+  expect([path.match(/A8 8 0 (\d) (\d)/).slice(1), headingDeg]).toEqual([['1', '1'], 90]);
+});
