@@ -39,6 +39,7 @@ export async function serve(dataDir, env = {}, command = ['serve']) {
   const exited = once(child, 'exit');
   const url = await new Promise((found, failed) => {
     child.stdout.on('data', chunk => {
+      if (String(chunk).includes('"level":50')) process.stderr.write(chunk);
       const address = /http:\/\/127\.0\.0\.1:\d+/.exec(chunk);
       if (address) found(address[0]);
     });

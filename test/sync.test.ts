@@ -7,6 +7,8 @@ import { importDemoTown, scratchDir, serve } from './product';
 
 jest.mock('react-native-config', () => ({}));
 
+global.__DEV__ = true;
+
 const scratch = scratchDir();
 const random = seededRandom(3);
 let backend;

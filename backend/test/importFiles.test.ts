@@ -148,8 +148,13 @@ testWithRealData("Brisbane's bridges and both terminal files import", async () =
     );
   expect([lowest('Muriel'), lowest('Oxley Road')]).toEqual([3.8, 3.6]);
   const count = async file =>
-    (await load(undefined, { table: 'docks', path: realData(`places/${file}.geojson`) })).rows
-      .length;
+    (
+      await load(undefined, {
+        table: 'docks',
+        set: { name: 'Freight terminal' },
+        path: realData(`places/${file}.geojson`),
+      })
+    ).rows.length;
   expect([await count('liquid-fuel-terminals'), await count('intermodal-terminals')]).toEqual([
     78, 201,
   ]);

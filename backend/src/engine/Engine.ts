@@ -4,7 +4,7 @@ import { engineConfig, engineDir } from './config';
 import { toInstruction, type EngineManeuver } from './instructions';
 
 const SNAP_WITHIN_M = 2000;
-const NO_PATH_CODES = [170, 171, 442, 443];
+const NO_PATH_CODES = [154, 170, 171, 442, 443];
 
 export interface Heading extends LatLng {
   headingDeg?: number;

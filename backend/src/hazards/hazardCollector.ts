@@ -63,8 +63,12 @@ function toHazard(pieces: Piece[]): Draft<Hazard> | undefined {
   const names = [...new Set(pieces.flatMap(({ road }) => road.name ?? []))];
   const minor = pieces.every(({ road }) => road.minor);
   const others = names.length > 1 ? ' and adjoining roads' : '';
+  // The id tells apart the rules on one element, and outlasts a change of limit or hours.
+  const kind = Object.entries(rule).map(
+    ([field, value]) => value && (field === 'type' || field === 'exemption' ? value : field),
+  );
   const tag = createHash('sha1')
-    .update(JSON.stringify([rule, directed && lines[0][0]]))
+    .update(JSON.stringify([kind, directed && lines[0][0]]))
     .digest('hex');
   return {
     id: `osm-${element}-${tag.slice(0, 6)}`,

@@ -27,7 +27,7 @@ const OPTIONS: Record<LocationMode, GeolocationOptions> = {
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
   authorizationLevel: 'whenInUse',
-  locationProvider: 'auto',
+  locationProvider: 'auto', enableBackgroundLocationUpdates: false,
 });
 
 /** Whether permission is held, or undefined where only watching can tell. It never prompts. */
@@ -43,6 +43,15 @@ export async function promptForLocation(): Promise<void> {
   const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } = PermissionsAndroid.PERMISSIONS;
   await PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
 }
+
+/** iOS wakes the app after a large move only with "Always". Undefined where there is no such thing to ask for. */
+export const allowBackgroundMoves =
+  Platform.OS === 'ios'
+    ? (): void => {
+        Geolocation.setRNConfiguration({ skipPermissionRequests: true, authorizationLevel: 'always' });
+        Geolocation.requestAuthorization();
+      }
+    : undefined;
 
 /** Keep to one watcher: the library ignores the options of a second. */
 export function watchLocation(

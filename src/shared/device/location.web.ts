@@ -19,6 +19,8 @@ export function promptForLocation(): Promise<void> {
   );
 }
 
+export const allowBackgroundMoves = undefined;
+
 export function watchLocation(
   mode: LocationMode,
   { onFix, onDenied }: LocationListener,

@@ -4,7 +4,8 @@ import { locate } from '../../geo/locate';
 const IGNORED_WORDS = new Set([...STATES.map(state => state.toLowerCase()), 'australia']);
 const UNIT = /^\s*((unit|u|shop|suite|level|factory)\s*\w+\s*[,/ ]|\w+\s*\/)\s*(?=\d)/i;
 const HOUSE_NUMBER = /^\s*(\d+[a-z]?)(?:\s*-\s*\d+[a-z]?)?[\s,]+(?=\D)/i;
-const COORDINATES = /^[\s(@]*(-?\d+\.\d+)°?\s*([ns]?)\s*[, ]\s*(-?\d+\.\d+)°?\s*(e?)[\s)]*$/i;
+const COORDINATES =
+  /^[\s(@]*(-?\d+(?:\.\d+)?)°?\s*([ns]?)\s*[, ]\s*(-?\d+(?:\.\d+)?)°?\s*(e?)[\s)]*$/i;
 
 /** Takes either order, since only one of them is in Australia. */
 export function parseCoordinates(text: string): LatLng | undefined {

@@ -1,9 +1,11 @@
-import { boundsOf, centreOf, type LatLng } from '@truck-nav/core';
+import { between, boundsOf, centreOf, type LatLng } from '@truck-nav/core';
 import { PlacesWriter } from '../../db/Places';
+import { roundPoint } from '../../hazards/placement';
 import { roadTraits } from '../../hazards/roadTraits';
 import type { OsmCollector, Tags } from '../../osm/types';
 
-export const LOCALITY = /^(city|town|suburb|village|hamlet)$/;
+const STREET_STEP_DEG = 0.005;
+const LOCALITY = /^(city|town|suburb|village|hamlet)$/;
 const DESTINATION_KEYS = [
   'amenity',
   'shop',
@@ -39,8 +41,26 @@ export function placesCollector(mapDir: string): OsmCollector {
   return {
     node: node => addSite(node.tags, node),
     way({ tags, points }) {
-      if (tags.name && roadTraits(tags))
-        writer.addStreet({ name: tags.name, ...points[points.length >> 1] });
+      const { name } = tags;
+      if (!name || !roadTraits(tags)) return;
+      // Between two points is on the street itself, where a point may be a junction with another.
+      const first = between(
+        points[(points.length - 1) >> 1],
+        points[(points.length + 1) >> 1],
+        0.5,
+      );
+      writer.addStreet({ name, ...roundPoint(first) });
+      for (let at = 1, last = points[0]; at < points.length; at++) {
+        if (
+          Math.abs(points[at].lat - last.lat) + Math.abs(points[at].lng - last.lng) <
+          STREET_STEP_DEG
+        )
+          continue;
+        writer.addStreet({
+          name,
+          ...roundPoint(between(points[at - 1], (last = points[at]), 0.5)),
+        });
+      }
     },
     wantsArea: tags => !tags.highway && Boolean(tags.name ?? tags['addr:housenumber']),
     area: ({ tags, outers }) => addSite(tags, centreOf(boundsOf(outers[0]))),

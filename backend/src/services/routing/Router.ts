@@ -48,7 +48,7 @@ export class Router {
     for (const fallback of FALLBACKS) {
       const base = { origin, destination, ...fallback };
       const sized = await searchPaths(this.engine, { ...base, truck: request }, judge);
-      if (sized?.offences.length === 0) return sized;
+      if (sized?.offences.every(({ objection }) => objection === 'u_turn')) return sized;
       const best = better(sized, await searchPaths(this.engine, base, judge));
       if (best) return best;
     }
@@ -79,7 +79,9 @@ export class Router {
     return paths
       .slice(1)
       .map(judge)
-      .filter(other => compareOffences(other, best) <= 0);
+      .filter(
+        other => compareOffences(other, best) <= 0 && offendingIds(other, 'u_turn').length === 0,
+      );
   }
 
   private async explain(best: Found, judge: Judge): Promise<Route['avoided']> {
@@ -91,11 +93,11 @@ export class Router {
     });
     if (!direct) return undefined;
     const met = new Set(best.passages.map(({ hazard }) => hazard.id));
-    const blocking = judge(direct).offences.filter(
-      ({ objection, passage }) => objection === 'blocked' && !met.has(passage.hazard.id),
+    const blocking = judge(direct).offences.flatMap(({ objection, hazard }) =>
+      objection === 'blocked' && hazard && !met.has(hazard.id) ? hazard : [],
     );
     return {
-      hazards: [...new Set(blocking.map(({ passage }) => passage.hazard))],
+      hazards: [...new Set(blocking)],
       extraDistanceM: Math.max(0, best.route.path.distanceM - direct.distanceM),
       extraDurationS: Math.max(0, best.route.path.durationS - direct.durationS),
     };

@@ -13,12 +13,12 @@ import {
 import type { Heading, Path } from '../../engine/Engine';
 
 /** Why a route should not pass somewhere, from worst to least. */
-export type Objection = 'blocked' | 'through_local' | 'avoided' | 'suspect';
+export type Objection = 'blocked' | 'through_local' | 'avoided' | 'suspect' | 'u_turn';
 
 export interface Offence {
   /** The same hazard met at another place is another offence. */
   key: string;
-  passage: Passage;
+  hazard?: Hazard;
   objection: Objection;
   closure: Heading;
 }
@@ -32,7 +32,11 @@ export interface JudgedPath {
 
 const END_GAP_M = 2;
 
-function closureFor({ polyline }: Path, { firstIndex, lastIndex }: Passage): Heading {
+function offenceAt(
+  { polyline }: Path,
+  { hazard, firstIndex, lastIndex }: Partial<Passage> & Pick<Passage, 'firstIndex' | 'lastIndex'>,
+  objection: Objection,
+): Offence {
   // A short segment's heading is unreliable, and its middle lies close to other roads.
   const lengthM = (index: number) => distanceM(polyline[index], polyline[index + 1]);
   let longest = firstIndex;
@@ -40,7 +44,8 @@ function closureFor({ polyline }: Path, { firstIndex, lastIndex }: Passage): Hea
     if (lengthM(index) > lengthM(longest)) longest = index;
   const [from, to] = polyline.slice(longest, longest + 2);
   // Crossings are often half way along a segment, where the engine could close the wrong level.
-  return { ...between(from, to, 0.43), headingDeg: bearingDeg(from, to) };
+  const closure = { ...between(from, to, 0.43), headingDeg: bearingDeg(from, to) };
+  return { key: `${closure.lat},${closure.lng}`, hazard, objection, closure };
 }
 
 /** The local-access passages that run unbroken from the trip's start or to its end. */
@@ -87,10 +92,12 @@ export function judgePath(
   };
   const offences = passages.flatMap(passage => {
     const objection = objectionTo(passage);
-    if (!objection) return [];
-    const closure = closureFor(path, passage);
-    return { key: `${closure.lat},${closure.lng}`, passage, objection, closure };
+    return objection ? offenceAt(path, passage, objection) : [];
   });
+  for (const { maneuver, pointIndex } of path.instructions) {
+    if (maneuver === 'uturn')
+      offences.push(offenceAt(path, { firstIndex: pointIndex, lastIndex: pointIndex }, 'u_turn'));
+  }
   return { route, passages, beside, offences };
 }
 
@@ -99,7 +106,7 @@ export function offendingIds({ offences }: JudgedPath, ...objections: Objection[
     ...new Set(
       offences
         .filter(({ objection }) => objections.includes(objection))
-        .map(({ passage }) => passage.hazard.id),
+        .map(({ hazard, key }) => hazard?.id ?? key),
     ),
   ];
 }

@@ -1,10 +1,21 @@
 import { MAX_CLOSURES } from '../../engine/config';
 import type { Engine, Path, PathRequest } from '../../engine/Engine';
-import { compareOffences, type JudgedPath, type Objection, type Offence } from './judgePath';
+import {
+  compareOffences,
+  offendingIds,
+  type JudgedPath,
+  type Objection,
+  type Offence,
+} from './judgePath';
 
 const MAX_ENGINE_CALLS = 120;
 const SEARCH_BUDGET_MS = 4000;
-const WORST_FIRST: Objection[] = ['blocked', 'through_local', 'avoided', 'suspect'];
+const WORST_FIRST: Objection[] = ['blocked', 'through_local', 'avoided', 'suspect', 'u_turn'];
+/** A loop is worth this much extra driving to a truck that would otherwise have to turn round. */
+const U_TURN_COST_S = 900;
+
+const costS = (found: Found): number =>
+  found.route.path.durationS + U_TURN_COST_S * offendingIds(found, 'u_turn').length;
 
 export interface Found extends JudgedPath {
   /** What was asked of the engine, so that alternatives can be asked for in the same way. */
@@ -13,7 +24,7 @@ export interface Found extends JudgedPath {
 
 export function better(a: Found | undefined, b: Found | undefined): Found | undefined {
   if (!a || !b) return a ?? b;
-  return (compareOffences(a, b) || a.route.path.durationS - b.route.path.durationS) <= 0 ? a : b;
+  return (compareOffences(a, b) || costS(a) - costS(b)) <= 0 ? a : b;
 }
 
 /**

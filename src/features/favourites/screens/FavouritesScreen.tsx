@@ -29,15 +29,19 @@ const renderRemove = () => <RemoveAction />;
 
 function FavouriteRow({ saved, onRemove }: { saved: SavedDock; onRemove(): void }) {
   const { dock = saved.dock, isWithdrawn } = useDock(saved.dockId);
-  // The list reuses rows, and a reused one must not start open.
+  // With a mouse, the end of a swipe would also count as a tap on the row.
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
-      key={saved.dockId}
       renderRightActions={renderRemove}
       rightThreshold={80}
       onSwipeableOpen={onRemove}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
-      <DockRow dock={dock} isWithdrawn={isWithdrawn} onRemove={onRemove} />
+      <View pointerEvents={isSwiping ? 'none' : 'auto'}>
+        <DockRow dock={dock} isWithdrawn={isWithdrawn} onRemove={onRemove} />
+      </View>
     </Swipeable>
   );
 }
@@ -59,7 +63,10 @@ export function FavouritesScreen() {
         keyExtractor={saved => saved.dockId}
         contentContainerStyle={styles.list}
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <FavouriteRow saved={item} onRemove={() => remove(item)} />}
+        // The key stops a reused row from starting open.
+        renderItem={({ item }) => (
+          <FavouriteRow key={item.dockId} saved={item} onRemove={() => remove(item)} />
+        )}
         ListEmptyComponent={
           <EmptyState icon="star-outline" title={t('favourites.empty')}>
             <Button

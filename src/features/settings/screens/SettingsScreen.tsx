@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native-paper';
 import { Button, Card, Icon, ListRow, Notice, Screen } from '../../../shared/components';
+import { allowBackgroundMoves } from '../../../shared/device/location';
 import { formatDate, formatMetres } from '../../../shared/format';
 import { goTo } from '../../../shared/navigation';
 import { useTruck } from '../../../store/profileStore';
@@ -65,8 +66,8 @@ export function SettingsScreen() {
             />
           }
         />
-        <ListRow
-          icon="information"
+        {allowBackgroundMoves && <ListRow icon="widgets" title={t('settings.widget.follow')} detail={t('settings.widget.followHelp')} trailing={CHEVRON} onPress={allowBackgroundMoves} />}
+ <ListRow icon="information"
           title={t('settings.about')}
           trailing={CHEVRON}
           onPress={() => goTo('About')}

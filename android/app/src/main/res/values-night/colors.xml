@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#12122a</color>
+</resources>
