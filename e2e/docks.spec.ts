@@ -20,7 +20,7 @@ const test = base.extend({
 });
 test.use({ timezoneId: 'America/Denver' });
 
-const rows = page => page.getByRole('listitem').filter({ visible: true });
+const rows = page => page.getByTestId('dock-row').filter({ visible: true });
 const search = (page, words) => page.getByLabel('Name, business or suburb').fill(words);
 
 async function openDocks(page, backend) {

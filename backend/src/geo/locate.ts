@@ -68,6 +68,15 @@ function zoneOfCell(point: LatLng): Timezone | 'mixed' {
   return zone;
 }
 
+/** Norfolk, Christmas and the Cocos Islands belong to no state, and no truck route reaches them. */
+export function inIslandTerritory({ lat, lng }: LatLng): boolean {
+  return (
+    Math.abs(lat) <= 90 &&
+    Math.abs(lng) <= 180 &&
+    find(lat, lng).some(zone => /Norfolk|Christmas|Cocos/.test(zone))
+  );
+}
+
 /** The state and time zone of a point, or undefined outside Australia. */
 export function locate(point: LatLng): Region | undefined {
   if (point.lat > -9 || point.lat < -45 || point.lng < 112 || point.lng > 160) return undefined;

@@ -6,6 +6,8 @@ import { TRACKING } from './progress';
 export const CAMERA = {
   /** The camera is given a new target this often, and glides to it at a steady rate. */
   stepMs: 500,
+  /** Each glide outlasts the wait for the next, so a late timer never leaves the camera standing. */
+  glideMs: 650,
   /** With no fix for longer than this, the truck is drawn standing. */
   predictMs: 4000,
   speedsKmh: [0, 30, 60, 100],

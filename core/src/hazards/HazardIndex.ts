@@ -2,7 +2,8 @@ import { METRES_PER_DEGREE } from '../geometry';
 import type { Bounds, Hazard, Status, Truck } from '../model';
 import { classify, rulesKey } from './classify';
 
-const CELLS_PER_DEGREE = 10;
+const CELLS_PER_DEGREE = 16;
+export const CELL_DEG = 1 / CELLS_PER_DEGREE;
 // A degree of longitude is never shorter than this in Australia.
 const LEAST_METRES_PER_DEGREE_LNG = METRES_PER_DEGREE * 0.7;
 
@@ -14,6 +15,8 @@ export interface IndexedHazard extends Bounds {
   /** Hazards of one kind have the same rules, so one of them is classified for all. */
   kind: number;
 }
+
+export type Judge = (kind: number) => Status;
 
 interface Cell {
   row: number;
@@ -33,7 +36,7 @@ export class HazardIndex {
   private readonly cells = new Map<number, Cell>();
   private readonly kindNumbers = new Map<string, number>();
   private readonly kinds: Hazard[] = [];
-  private judged?: { truck: Truck; atMs: number; statuses: (Status | undefined)[] };
+  private judged?: { truck: Truck; atMs: number; statusOf: Judge };
 
   get size(): number {
     return this.byId.size;
@@ -88,23 +91,21 @@ export class HazardIndex {
   }
 
   /** Gives the status of each kind for this truck and time, classifying it when it is first asked for. */
-  judge(truck: Truck, atMs: number): (kind: number) => Status {
-    if (this.judged?.truck !== truck || this.judged.atMs !== atMs)
-      this.judged = { truck, atMs, statuses: new Array(this.kinds.length) };
-    const { statuses } = this.judged;
-    return kind => (statuses[kind] ??= classify(this.kinds[kind], truck, atMs).status);
+  judge(truck: Truck, atMs: number): Judge {
+    if (this.judged?.truck !== truck || this.judged.atMs !== atMs) {
+      const statuses: (Status | undefined)[] = new Array(this.kinds.length);
+      this.judged = { truck, atMs, statusOf: kind => (statuses[kind] ??= classify(this.kinds[kind], truck, atMs).status) };
+    }
+    return this.judged.statusOf;
   }
 
-  /** The hazards of each cell that overlaps the bounds, so some lie just outside. */
-  around(bounds: Bounds): IndexedHazard[][] {
-    return this.cellsIn(bounds).map(cell => cell.own);
-  }
+  
 
   /** Hazards whose road may enter the bounds, wherever their marker is. */
   touching(bounds: Bounds): Set<Hazard> {
     const { west, south, east, north } = bounds;
     const found = new Set<Hazard>();
-    for (const { own, reaching } of this.cellsIn(bounds)) {
+    for (const { own, reaching } of this.around(bounds)) {
       for (const list of [own, reaching]) {
         for (let at = 0; at < list.length; at++) {
           const entry = list[at];
@@ -121,7 +122,8 @@ export class HazardIndex {
     return found;
   }
 
-  private cellsIn(bounds: Bounds): Cell[] {
+  /** The cells that overlap the bounds. */
+  around(bounds: Bounds): Cell[] {
     const [south, north, west, east] = [bounds.south, bounds.north, bounds.west, bounds.east].map(
       cellOf,
     );
@@ -141,6 +143,7 @@ export class HazardIndex {
   }
 
   private eachListFor(entry: IndexedHazard, visit: (list: IndexedHazard[]) => void): void {
+    this.judged = undefined;
     const home = keyOf(cellOf(entry.lat), cellOf(entry.lng));
     for (let row = cellOf(entry.south); row <= cellOf(entry.north); row++) {
       for (let column = cellOf(entry.west); column <= cellOf(entry.east); column++) {

@@ -55,7 +55,7 @@ export function viewHazards(
   const severities = new Int8Array(index.kindCount);
   const squares = new Map<number, { count: number; severity: number; worst: IndexedHazard }>();
   const HIDDEN = -1;
-  for (const list of index.around(bounds)) {
+  for (const { own: list } of index.around(bounds)) {
     let lastKey = 0;
     let square;
     for (let at = 0; at < list.length; at++) {

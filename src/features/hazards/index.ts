@@ -4,4 +4,3 @@ export { HazardSheet } from './components/HazardSheet';
 export { SignPlate } from './components/SignPlate';
 export { useNearbyHazards } from './hooks/useNearbyHazards';
 export { useRouteCheck } from './hooks/useRouteCheck';
-export { announcement, limitText, nameWithLimit, reasonText, spareText } from './utils/wording';

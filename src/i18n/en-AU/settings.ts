@@ -23,8 +23,8 @@ export const settings = {
   backToMap: 'Back to the map',
   widget: {
     setUp: 'Set up truck profile',
- follow: 'Update the widget as I drive',
- followHelp: 'Needs location set to Always',
+    follow: 'Update the widget as I drive',
+    followHelp: 'Needs location set to Always',
     title: 'Within 50 km • {{height}}',
     updated: 'Updated {{time}}',
   },

@@ -7,4 +7,5 @@ export const environment = {
 };
 
 // iOS allows plain HTTP on a local network in every build, so a release has to refuse it itself.
-if (!__DEV__ && !environment.apiUrl.startsWith('https://')) throw new Error('A release build needs an https API_URL in .env');
+if (!__DEV__ && !environment.apiUrl.startsWith('https://'))
+  throw new Error('A release build needs an https API_URL in .env');

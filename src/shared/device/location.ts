@@ -27,7 +27,8 @@ const OPTIONS: Record<LocationMode, GeolocationOptions> = {
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
   authorizationLevel: 'whenInUse',
-  locationProvider: 'auto', enableBackgroundLocationUpdates: false,
+  locationProvider: 'auto',
+  enableBackgroundLocationUpdates: false,
 });
 
 /** Whether permission is held, or undefined where only watching can tell. It never prompts. */
@@ -48,7 +49,10 @@ export async function promptForLocation(): Promise<void> {
 export const allowBackgroundMoves =
   Platform.OS === 'ios'
     ? (): void => {
-        Geolocation.setRNConfiguration({ skipPermissionRequests: true, authorizationLevel: 'always' });
+        Geolocation.setRNConfiguration({
+          skipPermissionRequests: true,
+          authorizationLevel: 'always',
+        });
         Geolocation.requestAuthorization();
       }
     : undefined;

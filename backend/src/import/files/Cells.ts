@@ -100,7 +100,7 @@ export class Cells {
     return this.read(field, parse, 'a date, with the day first or as 2027-01-31');
   }
 
-  point(latField: string, lngField: string): (LatLng & Region) | undefined {
+  coordinates(latField: string, lngField: string): LatLng | undefined {
     const parse = (text: string) => {
       const [, digits, side] =
         /^([-+]?\d+(?:[.,]\d+)?)°?\s*([nsew]?)$/i.exec(text.replace('−', '-')) ?? [];
@@ -112,7 +112,14 @@ export class Cells {
     if (lat === undefined && lng === undefined) return undefined;
     if (lat === undefined || lng === undefined)
       throw new RowError(`${lat === undefined ? latField : lngField} is missing`);
-    const region = locate({ lat, lng });
+    return { lat, lng };
+  }
+
+  point(latField: string, lngField: string): (LatLng & Region) | undefined {
+    const point = this.coordinates(latField, lngField);
+    if (!point) return undefined;
+    const { lat, lng } = point;
+    const region = locate(point);
     if (region) return { lat, lng, ...region };
     throw new RowError(
       locate({ lat: lng, lng: lat })

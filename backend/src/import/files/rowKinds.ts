@@ -1,6 +1,7 @@
 import type { Dock, Hazard } from '@truck-nav/core';
 import type { NamedPlace } from '../../db/Places';
 import type { Draft } from '../../db/SyncTable';
+import { inIslandTerritory, locate } from '../../geo/locate';
 import { RowError, type Cells } from './Cells';
 import { POSITION_SPELLINGS, type RowKind } from './readRows';
 
@@ -132,6 +133,8 @@ export const LOCALITY_ROWS: RowKind<NamedPlace> = {
   read(cells) {
     const name = cells.text('name');
     if (!name) throw new RowError('name is missing');
+    const point = cells.coordinates('lat', 'lng');
+    if (point && !locate(point) && inIslandTerritory(point)) return undefined;
     const { lat, lng } = cells.position();
     // Spreadsheets drop the Northern Territory's leading zero.
     return { kind: 'locality', name, postcode: cells.text('postcode')?.padStart(4, '0'), lat, lng };

@@ -36,20 +36,28 @@ interface Props {
   dock: Dock;
   matched?: Map<string, string>;
   isWithdrawn?: boolean;
+  disabled?: boolean;
   /** Also offered to screen readers, which cannot swipe. */
   onRemove?(): void;
 }
 
-export const DockRow = memo(function DockCard({ dock, matched, isWithdrawn, onRemove }: Props) {
+export const DockRow = memo(function DockCard({
+  dock,
+  matched,
+  isWithdrawn,
+  disabled,
+  onRemove,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accent } = useColours();
   const position = useRoughPosition();
   const hasRoomForIcon = useTextScale() < 1.5;
   return (
-    <View role="listitem" style={styles.card}>
+    <View testID="dock-row" style={styles.card}>
       <Touchable
         onPress={() => goTo('DockDetail', { dockId: dock.id })}
+        disabled={disabled}
         accessibilityActions={onRemove && [{ name: 'remove', label: t('favourites.remove') }]}
         onAccessibilityAction={onRemove}
         style={styles.body}

@@ -63,7 +63,7 @@ export function DockDirectoryScreen() {
       </View>
       <FlashList
         ref={list}
-        role={docks?.length ? 'list' : undefined}
+
         data={docks}
         extraData={results?.matched}
         keyExtractor={dock => dock.id}

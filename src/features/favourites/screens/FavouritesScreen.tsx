@@ -39,9 +39,7 @@ function FavouriteRow({ saved, onRemove }: { saved: SavedDock; onRemove(): void 
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableClose={() => setIsSwiping(false)}
     >
-      <View pointerEvents={isSwiping ? 'none' : 'auto'}>
-        <DockRow dock={dock} isWithdrawn={isWithdrawn} onRemove={onRemove} />
-      </View>
+      <DockRow dock={dock} isWithdrawn={isWithdrawn} disabled={isSwiping} onRemove={onRemove} />
     </Swipeable>
   );
 }
@@ -58,7 +56,6 @@ export function FavouritesScreen() {
   return (
     <Screen inTabs title={t('common.tabs.Favourites')}>
       <FlashList
-        role={favourites.length > 0 ? 'list' : undefined}
         data={favourites}
         keyExtractor={saved => saved.dockId}
         contentContainerStyle={styles.list}

@@ -2,10 +2,10 @@ import type { Classification, Hazard } from '@truck-nav/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Fill, Icon, Row, STATUS_ICONS, Text, Touchable } from '../../../shared/components';
-import { formatDistance } from '../../../shared/format';
+import { formatDistance, reasonText, spareText } from '../../../shared/format';
 import { RADIUS, SPACE, useColours } from '../../../shared/theme';
 import { showHazard } from '../../../store/selectionStore';
-import { SignPlate, reasonText, spareText } from '../../hazards';
+import { SignPlate } from '../../hazards';
 
 interface Props {
   hazard: Hazard;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Panel, Text } from '../../../shared/components';
-import { formatDistance } from '../../../shared/format';
+import { announcement, formatDistance } from '../../../shared/format';
 import { RADIUS, SPACE, themedStyles } from '../../../shared/theme';
 import { useGuidanceStore } from '../../../store/guidanceStore';
-import { HazardMark, announcement } from '../../hazards';
+import { HazardMark } from '../../hazards';
 import { isAhead } from '../utils/unconfirmed';
 
 const [PIN_HEIGHT, ENDS_HEIGHT, MOST_PINS] = [52, 64, 4];

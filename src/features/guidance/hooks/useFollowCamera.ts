@@ -8,8 +8,6 @@ import { useSettingsStore } from '../../../store/settingsStore';
 // The truck sits this far down the part of the map that no panel covers.
 const TRUCK_DOWN = { courseUp: 0.72, northUp: 0.5 };
 const OVERVIEW_MARGIN = 56;
-// Each glide outlasts the wait for the next, so a late timer never leaves the camera standing.
-const GLIDE_MS = CAMERA.stepMs * 1.3;
 const MAX_ZOOM_OFFSET = 3;
 
 /** Keeps the camera on the truck until the driver pans. Only `recentre` locks it again. */
@@ -34,7 +32,7 @@ export function useFollowCamera(clearance: Padding, size: { width: number; heigh
   const step = useEffectEvent((isJump: boolean) => {
     const { live } = useGuidanceStore.getState();
     if (!live) return;
-    const durationMs = isJump ? 0 : GLIDE_MS;
+    const durationMs = isJump ? 0 : CAMERA.glideMs;
     aim.current = aimCamera(live.plan, live.state, Date.now() + durationMs, aim.current, {
       northUp,
       reducedMotion,

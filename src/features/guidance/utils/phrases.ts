@@ -1,7 +1,6 @@
 import type { Classification, Hazard, Instruction } from '@truck-nav/core';
 import { t } from '../../../i18n';
-import { roundDistance } from '../../../shared/format';
-import { reasonText } from '../../hazards';
+import { reasonText, roundDistance } from '../../../shared/format';
 
 const HERE_WITHIN_M = 20;
 const ROUND_TO_50_FROM_M = 100;

@@ -13,7 +13,15 @@ import {
   WeeklyHours,
   Wrap,
 } from '../../../shared/components';
-import { formatDate, formatMetres, formatTimeAt } from '../../../shared/format';
+import {
+  checkText,
+  formatDate,
+  formatMetres,
+  formatTimeAt,
+  lacksClearance,
+  reasonText,
+  spareText,
+} from '../../../shared/format';
 import { useMinute } from '../../../shared/hooks/useMinute';
 import { goTo } from '../../../shared/navigation';
 import { SPACE, useColours } from '../../../shared/theme';
@@ -21,7 +29,6 @@ import { useTruck } from '../../../store/profileStore';
 import { closeHazard } from '../../../store/selectionStore';
 import { avoidHazard, isUnderWay, useTripStore } from '../../../store/tripStore';
 import { DemoNotice } from '../../sync';
-import { checkText, lacksClearance, reasonText, spareText } from '../utils/wording';
 import { ClearanceDrawing } from './ClearanceDrawing';
 import { SignPlate } from './SignPlate';
 

@@ -2,9 +2,9 @@ import type { Classification, Hazard } from '@truck-nav/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Fill, Row, Text, Touchable } from '../../../shared/components';
+import { reasonText } from '../../../shared/format';
 import { RADIUS, SPACE, useColours } from '../../../shared/theme';
 import { showHazard } from '../../../store/selectionStore';
-import { reasonText } from '../utils/wording';
 import { HazardMark } from './HazardMark';
 
 interface Props {

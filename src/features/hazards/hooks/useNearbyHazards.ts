@@ -1,4 +1,4 @@
-import { distanceM, eachNearby, type Hazard, type LatLng, type Status } from '@truck-nav/core';
+import { distanceM, hazardsNear, type Hazard, type LatLng, type Status } from '@truck-nav/core';
 import { useMemo } from 'react';
 import { useMinute } from '../../../shared/hooks/useMinute';
 import { useHazardStore } from '../../../store/hazardStore';
@@ -17,10 +17,6 @@ export function useNearbyHazards(centre: LatLng, radiusM?: number): NearbyHazard
   const nowMs = useMinute();
   return useMemo(() => {
     const statusOf = hazards.index.judge(truck, nowMs);
-    const found: NearbyHazard[] = [];
-    eachNearby(hazards.index, radiusM ? { centre, radiusM } : undefined, ({ hazard, kind }) => {
-      found.push({ hazard, status: statusOf(kind), awayM: distanceM(centre, hazard) });
-    });
-    return found.sort((a, b) => a.awayM - b.awayM);
+    return hazardsNear(hazards.index, radiusM ? { centre, radiusM } : undefined).map(({ hazard, kind }) => ({ hazard, status: statusOf(kind), awayM: distanceM(centre, hazard) })).sort((a, b) => a.awayM - b.awayM);
   }, [hazards, truck, nowMs, centre, radiusM]);
 }

@@ -13,7 +13,7 @@ import { useColours, useIsDark } from '../../../shared/theme';
 import { showHazard } from '../../../store/selectionStore';
 import { useSyncStore } from '../../../store/syncStore';
 import { useMapContent, type ContentOptions } from '../hooks/useMapContent';
-import { areaFor } from '../utils/features';
+import { areaFor } from '../utils/areas';
 import { PIN_LAYERS, STRETCH_LAYERS, wordLayers } from '../utils/layers';
 import { RouteOverlay, type RouteOverlayProps } from './RouteOverlay';
 import { SpokenMarkers } from './SpokenMarkers';

@@ -1,6 +1,5 @@
 import {
   SEVERITY,
-  contains,
   type Cluster,
   type Hazard,
   type LatLng,
@@ -9,27 +8,10 @@ import {
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
+import { announcement } from '../../../shared/format';
 import { Marker, type MapView } from '../../../shared/map';
 import { RADIUS } from '../../../shared/theme';
-import { announcement } from '../../hazards';
-
-const MOST = 50;
-
-export function nearestInView<Item>(
-  items: Item[],
-  at: (item: Item) => LatLng,
-  { bounds, centre }: MapView,
-): Item[] {
-  return items
-    .filter(item => contains(bounds, at(item)))
-    .map(item => ({
-      item,
-      away: (at(item).lat - centre.lat) ** 2 + (at(item).lng - centre.lng) ** 2,
-    }))
-    .sort((a, b) => a.away - b.away)
-    .slice(0, MOST)
-    .map(({ item }) => item);
-}
+import { nearestInView } from '../utils/areas';
 
 interface Props {
   view: MapView;

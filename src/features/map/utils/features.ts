@@ -1,38 +1,18 @@
 import {
   SEVERITY,
   STREET_ZOOM,
-  contains,
   linesOf,
   rulesKey,
   type Cluster,
   type Dock,
-  type MapArea,
   type Marker,
 } from '@truck-nav/core';
 import { t } from '../../../i18n';
+import { limitText } from '../../../shared/format';
 import { collection, lineFeature, pointFeature } from '../../../shared/map/geoJson';
-import { limitText } from '../../hazards';
 
 const MAX_STRETCH_POINTS = 12_000;
 const STRETCH_ZOOM = STREET_ZOOM - 2;
-const LOADED_MARGIN = 0.5;
-
-/** The area to load for a view: wider than it, so that a short pan loads nothing. Gives `loaded` while that still serves. */
-export function areaFor({ bounds, zoom }: MapArea, loaded?: MapArea): MapArea {
-  const { west, south, east, north } = bounds;
-  const level = Math.min(Math.floor(zoom), STREET_ZOOM);
-  const corners = [
-    { lat: south, lng: west },
-    { lat: north, lng: east },
-  ];
-  if (loaded?.zoom === level && corners.every(corner => contains(loaded.bounds, corner)))
-    return loaded;
-  const [across, up] = [(east - west) * LOADED_MARGIN, (north - south) * LOADED_MARGIN];
-  return {
-    zoom: level,
-    bounds: { west: west - across, south: south - up, east: east + across, north: north + up },
-  };
-}
 
 const shortCount = (count: number): string =>
   count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;

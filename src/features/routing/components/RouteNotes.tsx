@@ -1,11 +1,10 @@
 import { distanceM, type Route, type RouteCheck } from '@truck-nav/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components';
-import { formatDistance, formatDuration } from '../../../shared/format';
+import { formatDistance, formatDuration, nameWithLimit } from '../../../shared/format';
 import { useTruck } from '../../../store/profileStore';
 import { useTripStore } from '../../../store/tripStore';
 import { misfits, openingLabel, useDock } from '../../docks';
-import { nameWithLimit } from '../../hazards';
 import { useArrivalMs } from '../hooks/useArrival';
 
 const END_GAP_M = 50;

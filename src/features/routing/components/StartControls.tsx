@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Dialog, Notice, Text, Wrap } from '../../../shared/components';
+import { nameWithLimit, reasonText } from '../../../shared/format';
 import { goTo } from '../../../shared/navigation';
 import { SPACE } from '../../../shared/theme';
 import { useLocationStore } from '../../../store/locationStore';
 import { currentTruck } from '../../../store/profileStore';
 import { beginGuidance, useTripStore } from '../../../store/tripStore';
-import { nameWithLimit, reasonText } from '../../hazards';
 import { useCoverage } from '../../map';
 import { checkOnPhone } from '../api/planRoutes';
 

@@ -66,8 +66,17 @@ export function SettingsScreen() {
             />
           }
         />
-        {allowBackgroundMoves && <ListRow icon="widgets" title={t('settings.widget.follow')} detail={t('settings.widget.followHelp')} trailing={CHEVRON} onPress={allowBackgroundMoves} />}
- <ListRow icon="information"
+        {allowBackgroundMoves && (
+          <ListRow
+            icon="widgets"
+            title={t('settings.widget.follow')}
+            detail={t('settings.widget.followHelp')}
+            trailing={CHEVRON}
+            onPress={allowBackgroundMoves}
+          />
+        )}
+        <ListRow
+          icon="information"
           title={t('settings.about')}
           trailing={CHEVRON}
           onPress={() => goTo('About')}

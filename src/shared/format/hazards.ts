@@ -6,8 +6,8 @@ import {
   type Hazard,
   type Status,
 } from '@truck-nav/core';
-import { t } from '../../../i18n';
-import { formatMetres, formatTonnes } from '../../../shared/format';
+import { t } from '../../i18n';
+import { formatMetres, formatTonnes } from './measures';
 
 const amountOf = ({ dimension }: DimensionCheck, value: number): string =>
   dimension === 'mass' ? formatTonnes(value) : formatMetres(value);
