@@ -50,6 +50,7 @@ const TRUCK_HABITS = {
   top_speed: 100,
   low_class_penalty: 180,
   service_penalty: 60,
+  destination_only_penalty: 3600,
   use_living_streets: 0,
   use_tracks: 0,
   use_ferry: 0,

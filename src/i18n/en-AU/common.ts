@@ -3,7 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  retry: 'Retry',
+  search: 'Search',
   clearSearch: 'Clear search',
   demoData: 'Demo data – not for navigation',
   tabs: { Map: 'Map', Docks: 'Docks', Favourites: 'Favourites', Settings: 'Settings' },

@@ -17,7 +17,7 @@ interface Props {
 export function Chip({ label, icon, selected, ...rest }: Props) {
   const styles = useStyles();
   const colours = useColours();
-  const ink = selected ? colours.onAccent : colours.text;
+  const ink = selected ? colours.tones.info.text : colours.text;
   const glyph = icon ?? (selected ? 'check' : undefined);
   return (
     <Touchable
@@ -57,6 +57,11 @@ const useStyles = themedStyles(colours => ({
     borderColor: colours.border,
     backgroundColor: colours.panel,
   },
-  selected: { backgroundColor: colours.accent, borderColor: colours.accent },
+  selected: {
+    backgroundColor: colours.tones.info.tint,
+    borderColor: colours.accent,
+    borderWidth: 2,
+    paddingHorizontal: 13,
+  },
   label: { flexShrink: 1 },
 }));

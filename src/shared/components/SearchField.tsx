@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { typeStyle } from '../device/textScale';
+import { typeStyle, useTextScale } from '../device/textScale';
 import { RADIUS, SPACE, TYPE, themedStyles, useColours } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -24,7 +24,7 @@ export function SearchField({ label, value, onChangeText, ...rest }: Props) {
       <Icon name="magnify" colour={colours.accent} />
       <TextInput
         accessibilityLabel={label}
-        placeholder={label}
+        placeholder={useTextScale() > 1.2 ? t('common.search') : label}
         placeholderTextColor={colours.muted}
         autoCorrect={false}
         autoCapitalize="none"

@@ -3,7 +3,13 @@ import type { Roads } from '../../db/Roads';
 import type { Engine, Path, PathRequest } from '../../engine/Engine';
 import { ApiError } from '../../errors';
 import { describeRoute } from './describeRoute';
-import { compareOffences, judgePath, offendingIds, type JudgedPath } from './judgePath';
+import {
+  compareOffences,
+  judgePath,
+  offendingIds,
+  type JudgedPath,
+  type Offence,
+} from './judgePath';
 import { better, searchPaths, type Found } from './searchPaths';
 
 type Judge = (path: Path) => JudgedPath;
@@ -14,6 +20,9 @@ const FALLBACKS: Partial<PathRequest>[] = [
   { moveEnds: true },
   { moveEnds: true, ferries: true },
 ];
+
+const isForbidden = ({ objection }: Offence) =>
+  objection === 'blocked' || objection === 'through_local';
 
 const noRoute = (code: NoRouteCode, message: string) => new ApiError(422, code, message);
 
@@ -48,8 +57,14 @@ export class Router {
     for (const fallback of FALLBACKS) {
       const base = { origin, destination, ...fallback };
       const sized = await searchPaths(this.engine, { ...base, truck: request }, judge);
-      if (sized?.offences.every(({ objection }) => objection === 'u_turn')) return sized;
-      const best = better(sized, await searchPaths(this.engine, base, judge));
+      if (sized && !sized.offences.some(isForbidden)) return sized;
+      // Ignoring sizes opens only limited roads. That can beat one bad hazard only by meeting none,
+      // which happens where the engine closes a road that local access allows.
+      const isNearlyClear = sized && offendingIds(sized, 'blocked', 'through_local').length <= 1;
+      const start = isNearlyClear
+        ? { closed: [...sized.closed, ...sized.offences].filter(isForbidden), allOrNothing: true }
+        : {};
+      const best = better(sized, await searchPaths(this.engine, base, judge, start));
       if (best) return best;
     }
     if (!(await this.engine.hasRoadNear(origin)))
@@ -61,17 +76,21 @@ export class Router {
 
   /** A yard behind a local-access street has no other way in, so using that street is local access. */
   private async needsLocalRoads(best: Found, judge: Judge): Promise<boolean> {
-    const used = offendingIds(best, 'through_local').length;
-    if (used === 0) return false;
+    if (offendingIds(best, 'through_local').length === 0) return false;
+    const isLocal = ({ objection }: Offence) => objection === 'through_local';
     const localOnly: Judge = path => {
       const judged = judge(path);
       return {
         ...judged,
-        offences: judged.offences.filter(({ objection }) => objection === 'through_local'),
+        offences: judged.offences.filter(isLocal),
       };
     };
-    const fewest = await searchPaths(this.engine, { ...best.asked, truck: undefined }, localOnly);
-    return fewest !== undefined && offendingIds(fewest, 'through_local').length >= used;
+    const closed = [...best.closed, ...best.offences].filter(isLocal);
+    const other = await searchPaths(this.engine, { ...best.asked, truck: undefined }, localOnly, {
+      closed,
+      allOrNothing: true,
+    });
+    return !other || other.offences.length > 0;
   }
 
   private async alternativesTo(best: Found, count: number, judge: Judge): Promise<JudgedPath[]> {

@@ -20,11 +20,19 @@ const costS = (found: Found): number =>
 export interface Found extends JudgedPath {
   /** What was asked of the engine, so that alternatives can be asked for in the same way. */
   asked: PathRequest;
+  closed: Offence[];
 }
 
 export function better(a: Found | undefined, b: Found | undefined): Found | undefined {
   if (!a || !b) return a ?? b;
   return (compareOffences(a, b) || costS(a) - costS(b)) <= 0 ? a : b;
+}
+
+interface Start {
+  /** Closed from the first attempt. */
+  closed?: Offence[];
+  /** Only a path with nothing to object to is of use, so stop once that is out of reach. */
+  allOrNothing?: boolean;
 }
 
 /**
@@ -35,6 +43,7 @@ export async function searchPaths(
   engine: Engine,
   base: PathRequest,
   judge: (path: Path) => JudgedPath,
+  start: Start = {},
 ): Promise<Found | undefined> {
   const deadlineMs = Date.now() + SEARCH_BUDGET_MS;
   let calls = 0;
@@ -48,27 +57,30 @@ export async function searchPaths(
       return undefined;
     const asked = { ...base, closures: closed.map(({ closure }) => closure) };
     const [path] = await engine.paths(asked);
-    const found = path && { ...judge(path), asked };
+    const found = path && { ...judge(path), asked, closed };
     best = better(best, found);
     return found;
   };
 
   const tried = new Set<string>();
-  let closed: Offence[] = [];
-  for (let current = await attempt(closed); current;) {
-    const fresh = current.offences
+  let current = await attempt(start.closed ?? []);
+  while (current) {
+    const { closed, offences }: Found = current;
+    const fresh = offences
       .filter(({ key }) => !tried.has(key))
       .sort((a, b) => WORST_FIRST.indexOf(a.objection) - WORST_FIRST.indexOf(b.objection));
     if (fresh.length === 0) break;
-    const all: Found | undefined = await attempt([...closed, ...fresh]);
-    const taken = all ? fresh : fresh.slice(0, 1);
-    for (const { key } of taken) tried.add(key);
-    const next: Found | undefined =
-      all ?? (fresh.length > 1 ? await attempt([...closed, ...taken]) : undefined);
-    if (next) {
-      closed = [...closed, ...taken];
-      current = next;
+    const allClosed = await attempt([...closed, ...fresh]);
+    if (allClosed || fresh.length === 1 || start.allOrNothing) {
+      for (const { key } of fresh) tried.add(key);
+      current = allClosed;
+      continue;
     }
+    // Some of them cannot be closed. Find out which, side by side, and go on from the worst that can.
+    const singles = await Promise.all(fresh.map(offence => attempt([...closed, offence])));
+    const taken = singles.findIndex(Boolean);
+    fresh.forEach(({ key }, at) => (at === taken || !singles[at]) && tried.add(key));
+    current = singles[taken];
   }
   return best;
 }

@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
   },
   list: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
   summary: { gap: SPACE.xs },
-  count: { justifyContent: 'space-between', minHeight: TARGET.normal },
+  count: { justifyContent: 'space-between', alignContent: 'center', minHeight: TARGET.normal },
 });

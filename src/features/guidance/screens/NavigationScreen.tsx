@@ -21,7 +21,8 @@ import { TurnPanel } from '../components/TurnPanel';
 import { useFollowCamera } from '../hooks/useFollowCamera';
 
 const SIDE_PANEL_WIDTH = 350;
-const CONTROLS_HEIGHT = 3 * (TARGET.driving + SPACE.sm);
+const BUTTON_ROW_HEIGHT = TARGET.driving + SPACE.xl;
+const CONTROLS_HEIGHT = BUTTON_ROW_HEIGHT + 2 * (TARGET.driving + SPACE.sm);
 
 const showMap = () => goTo('Tabs', { screen: 'Map' });
 
@@ -45,8 +46,14 @@ export function NavigationScreen() {
         bottom: insets.bottom,
       }
     : { ...NO_PADDING, top: top.height, bottom: bottom.height };
+  const room = size.height - clearance.top - clearance.bottom - CONTROLS_HEIGHT;
+  // With no room for a column, the buttons lie in a row, and the truck keeps above them.
+  const clearOfButtons = {
+    ...clearance,
+    bottom: clearance.bottom + (room < 0 ? BUTTON_ROW_HEIGHT : 0),
+  };
   const { camera, isLocked, truckAt, freeAim, onGesture, recentre, showOverview } = useFollowCamera(
-    clearance,
+    clearOfButtons,
     size,
   );
   useBackButton(showMap);
@@ -57,7 +64,6 @@ export function NavigationScreen() {
     styles.panels,
     isWide && { width: SIDE_PANEL_WIDTH, marginLeft: insets.left },
   ];
-  const room = size.height - clearance.top - clearance.bottom - CONTROLS_HEIGHT;
   return (
     <Fill onLayout={onLayout}>
       <HazardMap

@@ -22,6 +22,7 @@ import {
   reasonText,
   spareText,
 } from '../../../shared/format';
+import { useTextScale } from '../../../shared/device/textScale';
 import { useMinute } from '../../../shared/hooks/useMinute';
 import { goTo } from '../../../shared/navigation';
 import { SPACE, useColours } from '../../../shared/theme';
@@ -31,6 +32,8 @@ import { avoidHazard, isUnderWay, useTripStore } from '../../../store/tripStore'
 import { DemoNotice } from '../../sync';
 import { ClearanceDrawing } from './ClearanceDrawing';
 import { SignPlate } from './SignPlate';
+
+const VERDICT_WIDTH = 180;
 
 function routeAvoiding(hazard: Hazard): void {
   avoidHazard(hazard);
@@ -60,7 +63,7 @@ export function HazardDetail({ hazard, passesAtMs }: { hazard: Hazard; passesAtM
   return (
     <>
       <Wrap gap={SPACE.md}>
-        <View style={styles.verdict}>
+        <View style={[styles.verdict, { flexBasis: VERDICT_WIDTH * useTextScale() }]}>
           <StatusBadge status={status} solid />
           <Text variant="title" colour={tones[status].text}>
             {reasonText(hazard, classification)}
@@ -118,5 +121,5 @@ export function HazardDetail({ hazard, passesAtMs }: { hazard: Hazard; passesAtM
 }
 
 const styles = StyleSheet.create({
-  verdict: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: SPACE.sm },
+  verdict: { flexGrow: 1, flexShrink: 1, gap: SPACE.sm },
 });

@@ -17,6 +17,12 @@ export function useNearbyHazards(centre: LatLng, radiusM?: number): NearbyHazard
   const nowMs = useMinute();
   return useMemo(() => {
     const statusOf = hazards.index.judge(truck, nowMs);
-    return hazardsNear(hazards.index, radiusM ? { centre, radiusM } : undefined).map(({ hazard, kind }) => ({ hazard, status: statusOf(kind), awayM: distanceM(centre, hazard) })).sort((a, b) => a.awayM - b.awayM);
+    return hazardsNear(hazards.index, radiusM ? { centre, radiusM } : undefined)
+      .map(({ hazard, kind }) => ({
+        hazard,
+        status: statusOf(kind),
+        awayM: distanceM(centre, hazard),
+      }))
+      .sort((a, b) => a.awayM - b.awayM);
   }, [hazards, truck, nowMs, centre, radiusM]);
 }

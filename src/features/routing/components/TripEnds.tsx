@@ -47,7 +47,7 @@ export function TripEnds({
           colour={accent}
         />
         <Fill>
-          <Text variant="strong" maxScale={1.4} numberOfLines={2}>
+          <Text variant="strong" maxScale={1.25}>
             {place}
           </Text>
         </Fill>
