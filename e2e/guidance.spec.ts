@@ -1,4 +1,5 @@
 import { distanceM, measured, travel } from '@truck-nav/core';
+import { demoPoint } from '../backend/src/demo/Sketch';
 import { SEMI } from '../core/test/fixtures';
 import { openApp, placeTruck } from './support/app';
 import { drag, mapCentre, onMap } from './support/map';
@@ -94,6 +95,25 @@ test("a Melbourne trip on the browser's own GPS: an alert, a missed turn, a rero
   await expect
     .poll(async () => (await said()).filter(phrase => phrase === 'You have arrived'))
     .toHaveLength(1);
+});
+
+test('a motorway exit shows its sign and lanes, and passing the dock offers a route back', async ({
+  page,
+  demo,
+}) => {
+  const route = await startTrip(page, demo, demoPoint([27.9, 26.57]), demoPoint([32, 28.5]));
+  await drive(page, route, 0, 120);
+  await expect(text(page, /Exit 2.*Gantry Point/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Use lanes 1 of 2, from the left' })).toBeVisible();
+  if (process.env.SCREENSHOTS)
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/exit.png` });
+
+  await drive(page, route, 120, route.lengthM);
+  await expect(text(page, 'You have arrived')).toBeVisible();
+  await placeTruck(page, demoPoint([32, 30.5]));
+  await button(page, 'Route back').click();
+  await expect(text(page, 'You have passed')).toBeHidden();
+  await expect(button(page, /^End$/)).toBeVisible();
 });
 
 test('a trip survives a restart with no network', async ({ page, demo }) => {

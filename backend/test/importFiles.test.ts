@@ -159,3 +159,16 @@ testWithRealData("Brisbane's bridges and both terminal files import", async () =
     78, 201,
   ]);
 });
+
+test('a changed limit gets a later date even if the file keeps the old one', async () => {
+  const {
+    data,
+    rows: [before],
+  } = await load(CLEAN);
+  const lowered = CLEAN.replace('4.2,', '3.9,');
+  const {
+    rows: [after],
+  } = await load(lowered, { data });
+  expect(Date.parse(after.updatedAt)).toBeGreaterThan(Date.parse(before.updatedAt));
+  expect((await load(lowered, { data })).changes.unchanged).toBe(1);
+});

@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
@@ -136,6 +136,16 @@ test('a region is downloaded and checked against its checksum', async () => {
   expect(asked).toContain('/australia-oceania/australia-latest.osm.pbf');
   expect(corrupt.stderr).toContain('checksum does not match');
   expect(whole.stdout).toContain('Hazards: 2 added');
+});
+
+test('an unsupported platform is told so', () => {
+  const pretend = "data:text/javascript,Object.defineProperty(process,'arch',{value:'ppc64'})";
+  const { stderr } = spawnSync(
+    process.execPath,
+    ['--import', pretend, CLI, 'serve', '--data', dataDir],
+    { encoding: 'utf8' },
+  );
+  expect(stderr).toMatch(/^error: the routing engine runs on .*, not \w+\/ppc64/);
 });
 
 test('the demo town is the promised size, and takes no real data', async () => {

@@ -77,6 +77,19 @@ test.each([
       },
     ],
   ],
+  [
+    { hgv: 'no', 'hgv:conditional': 'yes @ (Mo-Sa 00:00-24:00; Su 06:00-20:00)' },
+    [
+      {
+        rule: {
+          restrictedHours: [
+            { day: 0, open: '00:00', close: '06:00' },
+            { day: 0, open: '20:00', close: '00:00' },
+          ],
+        },
+      },
+    ],
+  ],
   [{ maxheight: 'none', hgv: 'designated', 'maxweight:signed': 'no' }, []],
 ])('the tags %j', (tags, expected) => {
   expect(restrictionsOf(tags, () => {})).toMatchObject(expected);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-/** The names of the stores whose last save failed, and of those that could not be read. */
+/** The names of the stores whose last save failed, or that could not be read. */
 export const useStorageFaults = create<{ unsaved: string[] }>()(() => ({ unsaved: [] }));
 
 const loads: Promise<void>[] = [];

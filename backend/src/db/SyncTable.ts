@@ -58,8 +58,13 @@ export class SyncTable<Full extends Row> {
       .map(json => JSON.parse(json) as Full);
   }
 
+  /** Changes what is derived from each active row, such as its road or suburb, and leaves its date alone. */
+  derive(owner: string, change: (row: Full) => Draft<Full>): void {
+    this.replace(owner, this.ownedBy(owner).map(change), { keepDates: true });
+  }
+
   /** Makes these the owner's rows, writing only what differs. Call it inside `Catalogue.commit`. */
-  replace(owner: string, drafts: Iterable<Draft<Full>>): Changes {
+  replace(owner: string, drafts: Iterable<Draft<Full>>, { keepDates = false } = {}): Changes {
     const now = new Date().toISOString();
     const left = new Map(this.ownedBy(owner).map(row => [row.id, row]));
     const changes: Changes = { added: [], changed: [], withdrawn: [], unchanged: 0 };
@@ -75,7 +80,11 @@ export class SyncTable<Full extends Row> {
 
     for (const draft of drafts) {
       const old = left.get(draft.id);
-      const row = { ...draft, active: true, updatedAt: draft.updatedAt ?? old?.updatedAt ?? now };
+      // Phones trust the later of two copies, so a changed row's date must move on even if its file's does not.
+      const isNewer =
+        !old || keepDates || Date.parse(draft.updatedAt ?? '') > Date.parse(old.updatedAt);
+      const statedAt = isNewer ? draft.updatedAt : undefined;
+      const row = { ...draft, active: true, updatedAt: statedAt ?? old?.updatedAt ?? now };
       left.delete(draft.id);
       // The round trip drops undefined fields, as storing does.
       if (old && isDeepStrictEqual(JSON.parse(JSON.stringify(row)), old)) {
@@ -84,7 +93,7 @@ export class SyncTable<Full extends Row> {
       }
       const holder = old ? undefined : activeOwner.get(draft.id);
       if (holder) throw new InputError(`the id "${draft.id}" is already used by ${holder}`);
-      write({ ...row, updatedAt: draft.updatedAt ?? now });
+      write({ ...row, updatedAt: statedAt ?? now });
       (old ? changes.changed : changes.added).push(draft.id);
     }
     for (const row of left.values()) {

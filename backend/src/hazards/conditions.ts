@@ -1,4 +1,10 @@
-import type { Shift } from '@truck-nav/core';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+  MS_PER_MINUTE,
+  coversMinute,
+  type Shift,
+} from '@truck-nav/core';
 import { parseHours } from '../hours/parseHours';
 
 export const LOCAL_ACCESS =
@@ -36,4 +42,22 @@ export function parseClauses(text: string): Clause[] {
 /** The older way to tag a curfew: hgv:hour_on=Sa 8:00 with hgv:hour_off=Sa 18:00. */
 export function legacyHours(on?: string, off?: string): Shift[] | undefined {
   return on && off ? parseHours(`${on}-${off.replace(/^[a-z]+\s*/i, '')}`) : undefined;
+}
+
+/** The rest of the week: when a restriction that is lifted in these hours still holds. */
+export function otherHours(hours: Shift[]): Shift[] {
+  const clock = (minute: number) => new Date(minute * MS_PER_MINUTE).toISOString().slice(11, 16);
+  const rest: Shift[] = [];
+  for (let minute = 0, start = 0; minute < MINUTES_PER_WEEK; minute++) {
+    if (coversMinute(hours, minute)) start = minute + 1;
+    else if ((minute + 1) % MINUTES_PER_DAY === 0 || coversMinute(hours, minute + 1)) {
+      rest.push({
+        day: Math.floor(start / MINUTES_PER_DAY),
+        open: clock(start),
+        close: clock(minute + 1),
+      });
+      start = minute + 1;
+    }
+  }
+  return rest;
 }

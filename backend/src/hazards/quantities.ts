@@ -28,12 +28,14 @@ export function parseQuantity(text: string, unit: Unit, assumedUnit = ''): numbe
       (Number(imperial[1]) * 12 + Number(imperial[2] ?? 0)) * METRES_PER_INCH,
     );
 
-  const [, digits, written] = /^(\d[\d.,]*)\s*([a-z]*)\.?$/.exec(plain) ?? [];
+  const [, digits, written] = /^(\d[\d.,]*(?:e[-+]?\d+)?)\s*([a-z]*)\.?$/.exec(plain) ?? [];
   const suffix = written || assumedUnit;
   const factor = FACTORS[unit].find(([names]) => names.test(suffix))?.[1];
   if (!digits || !factor) return undefined;
   // In millimetres or kilograms, "4,200" can only be thousands.
   const grouped = factor < 0.01 && /^\d{1,3}([.,]\d{3})+$/.test(digits);
   const value = Number(grouped ? digits.replace(/[.,]/g, '') : digits.replace(',', '.'));
-  return value > 0 ? floorToThousandths(value * factor) : undefined;
+  return value > 0 && Number.isFinite(value) && value * factor >= 0.001
+    ? floorToThousandths(value * factor)
+    : undefined;
 }

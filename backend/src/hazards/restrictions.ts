@@ -1,6 +1,6 @@
 import type { Hazard } from '@truck-nav/core';
 import type { Tags } from '../osm/types';
-import { LOCAL_ACCESS, legacyHours, parseClauses, type Clause } from './conditions';
+import { LOCAL_ACCESS, legacyHours, otherHours, parseClauses, type Clause } from './conditions';
 import { parseQuantity } from './quantities';
 
 /** The part of a hazard that its tags decide. */
@@ -133,9 +133,10 @@ function readTag(key: string, text: string, tags: Tags, onUnread: OnUnread): Fou
   const lifts = [`${key}:conditional`, `${key}:hgv:conditional`].flatMap(name =>
     parseClauses(tags[name] ?? ''),
   );
-  const liftedLocally = lifts.some(
-    ({ value, forLocalAccess, hours, unread: unclear }) =>
-      forLocalAccess && !hours && !unclear && NO_BAN.test(value),
+  const sure = lifts.filter(clause => NO_BAN.test(clause.value) && !clause.unread && !clause.above);
+  const liftedLocally = sure.some(({ forLocalAccess, hours }) => forLocalAccess && !hours);
+  const liftedHours = sure.flatMap(({ forLocalAccess, hours = [] }) =>
+    forLocalAccess ? [] : hours,
   );
   const rules = measure
     ? limitRules(measure, text, unread)
@@ -143,11 +144,16 @@ function readTag(key: string, text: string, tags: Tags, onUnread: OnUnread): Fou
         ...rule,
         restrictedHours: legacyHours(tags['hgv:hour_on'], tags['hgv:hour_off']),
       }));
-  const local = liftedLocally && (!measure || measure === 'weight');
+  // No sign lifts a bridge, so only bans and load limits have exceptions.
+  const canLift = !measure || measure === 'weight';
+  const exceptions: Partial<Rule> = {
+    ...(liftedLocally && { exemption: 'local_access' }),
+    ...(liftedHours.length > 0 && { restrictedHours: otherHours(liftedHours) }),
+  };
   return rules.map(rule => ({
     measure,
     side,
-    rule: local && !rule.suspect ? { ...rule, exemption: 'local_access' } : rule,
+    rule: canLift && !rule.suspect ? { ...rule, ...exceptions } : rule,
   }));
 }
 

@@ -94,12 +94,14 @@ export class HazardIndex {
   judge(truck: Truck, atMs: number): Judge {
     if (this.judged?.truck !== truck || this.judged.atMs !== atMs) {
       const statuses: (Status | undefined)[] = new Array(this.kinds.length);
-      this.judged = { truck, atMs, statusOf: kind => (statuses[kind] ??= classify(this.kinds[kind], truck, atMs).status) };
+      this.judged = {
+        truck,
+        atMs,
+        statusOf: kind => (statuses[kind] ??= classify(this.kinds[kind], truck, atMs).status),
+      };
     }
     return this.judged.statusOf;
   }
-
-  
 
   /** Hazards whose road may enter the bounds, wherever their marker is. */
   touching(bounds: Bounds): Set<Hazard> {

@@ -27,10 +27,6 @@ export interface Classification {
 
 export const SEVERITY: Record<Status, number> = { clear: 0, unknown: 1, tight: 2, blocked: 3 };
 
-export function worseStatus(a: Status, b: Status): Status {
-  return SEVERITY[b] > SEVERITY[a] ? b : a;
-}
-
 function sizeCheck(
   dimension: Dimension,
   status: Status,

@@ -15,7 +15,10 @@ export interface Circle {
 }
 
 /** The hazards in a circle, or everywhere: whole cells where they fit, and the rest one by one. */
-function gather(index: HazardIndex, circle?: Circle): { cells: IndexedHazard[][]; loose: IndexedHazard[] } {
+function gather(
+  index: HazardIndex,
+  circle?: Circle,
+): { cells: IndexedHazard[][]; loose: IndexedHazard[] } {
   if (!circle) return { cells: index.around(WORLD).map(cell => cell.own), loose: [] };
   const { centre, radiusM } = circle;
   const { lat, lng } = centre;
@@ -35,7 +38,8 @@ function gather(index: HazardIndex, circle?: Circle): { cells: IndexedHazard[][]
       const north = (entry.lat - lat) * perLat;
       const east = (entry.lng - lng) * perLng;
       const squared = north * north + east * east;
-      if (squared < 1 - RIM || (squared < 1 + RIM && distanceM(centre, entry) <= radiusM)) loose.push(entry);
+      if (squared < 1 - RIM || (squared < 1 + RIM && distanceM(centre, entry) <= radiusM))
+        loose.push(entry);
     }
   }
   return { cells, loose };
@@ -48,7 +52,8 @@ export function hazardsNear(index: HazardIndex, circle?: Circle): IndexedHazard[
 
 function tally(entries: IndexedHazard[], statusOf: Judge): StatusCounts {
   const counts = { blocked: 0, tight: 0, clear: 0, unknown: 0 };
-  for (let at = 0; at < entries.length; at++) if (!entries[at].minor) counts[statusOf(entries[at].kind)]++;
+  for (let at = 0; at < entries.length; at++)
+    if (!entries[at].minor) counts[statusOf(entries[at].kind)]++;
   return counts;
 }
 
@@ -56,7 +61,12 @@ function tally(entries: IndexedHazard[], statusOf: Judge): StatusCounts {
 const cellTallies = new WeakMap<Judge, Map<IndexedHazard[], StatusCounts>>();
 
 /** Counts by status within 50 km, or everywhere with no centre. Minor limits are left out. */
-export function countNearby(index: HazardIndex, centre: LatLng | undefined, truck: Truck, atMs: number): StatusCounts {
+export function countNearby(
+  index: HazardIndex,
+  centre: LatLng | undefined,
+  truck: Truck,
+  atMs: number,
+): StatusCounts {
   const statusOf = index.judge(truck, atMs);
   const known = cellTallies.get(statusOf) ?? new Map<IndexedHazard[], StatusCounts>();
   cellTallies.set(statusOf, known);

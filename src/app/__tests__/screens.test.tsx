@@ -1,6 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { MapView, ShapeSource } from '@rnmapbox/maps';
+import { travel } from '@truck-nav/core';
 import SharedGroupPreferences from 'react-native-shared-group-preferences';
 import App from '../../../App';
 import { START, drawRoute } from '../../../core/test/drawnRoute';
@@ -8,6 +9,7 @@ import { makeDock, makeHazard } from '../../../core/test/fixtures';
 import { liveDocks, liveHazards, markCache } from '../../features/sync/utils/tables';
 import { http } from '../../shared/api/client';
 import { goTo } from '../../shared/navigation';
+import { receiveFix } from '../../store/locationStore';
 import { useTripStore } from '../../store/tripStore';
 
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
@@ -30,6 +32,8 @@ function showMap() {
 
 test('every screen renders on the native path, with no network', async () => {
   jest.useFakeTimers();
+  // The map library's own fake warns of each event that it does not have.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   http.defaults.adapter = () => Promise.reject(new Error('offline'));
   render(<App />);
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Semi' }));
@@ -54,9 +58,12 @@ test('every screen renders on the native path, with no network', async () => {
   showMap();
   await press('Low bridge, Bridge Street rail overpass, 4.2 m, Blocked');
   const pins = screen.UNSAFE_getAllByType(ShapeSource).find(source => source.props.id === 'pins');
+  const sentToMap = pins.props;
   expect(
     pins.props.shape.features.map(({ properties }) => properties.icon ?? properties.dockId),
   ).toEqual(['d_1', 'blocked-low_bridge']);
+  act(() => receiveFix({ ...travel(START, 0, 400), atMs: Date.now(), accuracyM: 5 }));
+  expect(pins.props).toBe(sentToMap);
   expect(await screen.findByText('4.3 m vs 4.2 m')).toBeTruthy();
   await press('Close');
 

@@ -18,7 +18,7 @@ export const map = {
   yourTruck: 'Your truck',
   label: '{{status}} • {{limit}}',
   cluster: '{{total}} hazards, the worst {{status}}. Zoom in',
-  dockPin: 'Dock, {{name}}',
+
   pin: 'Dropped pin',
   routeHere: 'Route here',
   startHere: 'Start here',

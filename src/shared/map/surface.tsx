@@ -8,7 +8,7 @@ import Mapbox, {
   SymbolLayer,
 } from '@rnmapbox/maps';
 import { FIRST_LABEL_LAYER } from '@truck-nav/core';
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { environment } from '../device/environment';
 import { position } from './geoJson';
@@ -150,16 +150,26 @@ function nativeLayer({
 }
 
 export function Overlay({ id, data, layers, onPress }: OverlayProps) {
-  return (
-    <ShapeSource
-      id={id}
-      shape={data}
-      onPress={
-        onPress && (({ features }) => onPress(features.map(feature => feature.properties ?? {})))
-      }
-    >
-      {layers.map(nativeLayer)}
-    </ShapeSource>
+  const latestOnPress = useRef(onPress);
+  useEffect(() => void (latestOnPress.current = onPress));
+  const isPressable = onPress !== undefined;
+  // A source serialises its data each time that it renders, so it renders only when that changes.
+  return useMemo(
+    () => (
+      <ShapeSource
+        id={id}
+        shape={data}
+        onPress={
+          isPressable
+            ? ({ features }) =>
+                latestOnPress.current?.(features.map(feature => feature.properties ?? {}))
+            : undefined
+        }
+      >
+        {layers.map(nativeLayer)}
+      </ShapeSource>
+    ),
+    [id, data, layers, isPressable],
   );
 }
 

@@ -103,7 +103,7 @@ export class Cells {
   coordinates(latField: string, lngField: string): LatLng | undefined {
     const parse = (text: string) => {
       const [, digits, side] =
-        /^([-+]?\d+(?:[.,]\d+)?)°?\s*([nsew]?)$/i.exec(text.replace('−', '-')) ?? [];
+        /^([-+]?\d+(?:[.,]\d+)?(?:e[-+]?\d+)?)°?\s*([nsew]?)$/i.exec(text.replace('−', '-')) ?? [];
       return digits ? Number(digits.replace(',', '.')) * (/[sw]/i.test(side) ? -1 : 1) : undefined;
     };
     const [lat, lng] = [latField, lngField].map(field =>

@@ -98,11 +98,7 @@ export async function importLocalities(path: string, options: ImportOptions): Pr
     catalogue.commit(() => {
       const { docks } = catalogue;
       catalogue.setLocalities(localities);
-      for (const owner of docks.owners())
-        docks.replace(
-          owner,
-          docks.ownedBy(owner).map(dock => withSuburb(dock, suburbs)),
-        );
+      for (const owner of docks.owners()) docks.derive(owner, dock => withSuburb(dock, suburbs));
     }, options),
   );
   return localities.length;

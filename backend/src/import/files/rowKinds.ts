@@ -19,7 +19,8 @@ const SYNCED_SPELLINGS = {
 function common(cells: Cells) {
   const position = cells.position();
   return {
-    id: cells.text('id') ?? '',
+    // Some tools save the id 12 as 12.0.
+    id: cells.text('id')?.replace(/^(\d+)\.0$/, '$1') ?? '',
     ...position,
     updatedAt: cells.instant('updatedAt', position),
   };

@@ -71,10 +71,7 @@ function commitMap(
   const source = demo ? 'Demo town' : 'OpenStreetMap';
   const changes = catalogue.commit(() => {
     for (const owner of catalogue.hazards.owners().filter(name => name !== OSM_OWNER)) {
-      catalogue.hazards.replace(
-        owner,
-        catalogue.hazards.ownedBy(owner).map(hazard => bindHazard(hazard, roads)),
-      );
+      catalogue.hazards.derive(owner, hazard => bindHazard(hazard, roads));
     }
     catalogue.setMap({ id, bounds: built.bounds, demo });
     return {

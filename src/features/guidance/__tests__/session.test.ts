@@ -3,14 +3,15 @@ import { AppState, Vibration } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import Tts from 'react-native-tts';
 import { START, T0, drawRoute } from '../../../../core/test/drawnRoute';
-import { SEMI } from '../../../../core/test/fixtures';
+import { SEMI, makeHazard } from '../../../../core/test/fixtures';
 import { http } from '../../../shared/api/client';
 import { roundaboutArrow } from '../../../shared/components';
 import { useGuidanceStore } from '../../../store/guidanceStore';
+import { useHazardStore } from '../../../store/hazardStore';
 import { receiveFix, useLocationStore } from '../../../store/locationStore';
 import { useProfileStore } from '../../../store/profileStore';
 import { beginGuidance, endTrip, useTripStore } from '../../../store/tripStore';
-import { askForRoute, startGuidance } from '../utils/services';
+import { askForRoute, startGuidance, startRoadWatch } from '../utils/services';
 
 const said = () => Tts.speak.mock.calls.map(([text]) => text);
 const pass = ms => jest.advanceTimersByTimeAsync(ms);
@@ -155,6 +156,21 @@ test('a profile change that blocks the route interrupts, names the hazard and as
     heightM: 4.8,
     origin: { headingDeg: 0 },
   });
+});
+
+test('with no route, a blocked bridge ahead is warned of once, and the warning goes when it is passed', async () => {
+  const stopWatch = startRoadWatch();
+  useHazardStore.getState().index.put(makeHazard({ ...travel(START, 0, 600), clearanceM: 4 }));
+  const warnings = [];
+  for (const metres of [0, 200, 300, 650]) {
+    await fixAt(travel(START, 0, metres));
+    await finishPhrases();
+    warnings.push(useGuidanceStore.getState().warning?.hazard.id);
+  }
+  stopWatch();
+  useHazardStore.getState().index.remove('h_1');
+  expect(warnings).toEqual([undefined, 'h_1', 'h_1', undefined]);
+  expect(said()).toEqual(['Warning. Low bridge in 400 metres, 4 metres. Your truck cannot pass']);
 });
 
 test('a reroute through a blocked hazard is announced at once', async () => {

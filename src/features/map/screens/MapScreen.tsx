@@ -49,6 +49,8 @@ export function MapScreen({ route: { params } }: BottomTabScreenProps<TabParams,
   const { bounds: coverage, isOutside } = useCoverage();
   const route = useTripStore(trip => trip.route);
   const hasPosition = position !== undefined;
+  // The saved position may be hours old, so the first real fix moves the map again.
+  const hasFix = useLocationStore(state => state.fix !== undefined);
   const isLaidOut = header.height > 0;
 
   const show = (target: CameraTarget, durationMs = FLY_MS) =>
@@ -66,7 +68,7 @@ export function MapScreen({ route: { params } }: BottomTabScreenProps<TabParams,
     else if (position) showTruck(0);
     else show({ bounds: AUSTRALIA }, 0);
   });
-  useEffect(() => showStart(), [hasPosition, isLaidOut, params]);
+  useEffect(() => showStart(), [hasPosition, hasFix, isLaidOut, params]);
   if (!canDrawMap) return <NoMap />;
 
   const offersCoverage =

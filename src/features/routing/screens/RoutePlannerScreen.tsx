@@ -32,7 +32,7 @@ export function RoutePlannerScreen({ navigation }: ScreenProps<'RoutePlanner'>) 
   const { canStartHere, retry } = usePlanner();
   const { origin, destination, route, choices } = useTripStore();
   const isFocused = useIsFocused();
-  const isHidden = useTripStore(isUnderWay) && !isFocused;
+  const underWay = useTripStore(isUnderWay);
   const check = useRouteCheck(route);
   const { bounds: coverage } = useCoverage();
   const missing: End | undefined = !destination
@@ -40,7 +40,7 @@ export function RoutePlannerScreen({ navigation }: ScreenProps<'RoutePlanner'>) 
     : !origin && !canStartHere
       ? 'origin'
       : undefined;
-  const [editing, setEditing] = useState(missing);
+  const [editing, setEditing] = useState(underWay ? 'destination' : missing);
   const [pin, setPin] = useState<LatLng>();
   const [isExpanded, setIsExpanded] = useState(useTextScale() >= 1.5 || !canDrawMap);
   const [top, onTopLayout] = useSize();
@@ -83,7 +83,7 @@ export function RoutePlannerScreen({ navigation }: ScreenProps<'RoutePlanner'>) 
     setEditing(end === 'destination' && !origin && !canStartHere ? 'origin' : undefined);
   }
 
-  if (isHidden) return null;
+  if (underWay && !isFocused) return null;
   if (editing) {
     return (
       <PlaceSearch
@@ -91,8 +91,8 @@ export function RoutePlannerScreen({ navigation }: ScreenProps<'RoutePlanner'>) 
         title={t(editing === 'origin' ? 'routing.chooseOrigin' : 'routing.chooseDestination')}
         offersHere={editing === 'origin' && canStartHere}
         onChoose={place => choose(editing, place)}
-        onPickOnMap={() => setEditing(undefined)}
-        onBack={() => (destination ? setEditing(undefined) : navigation.goBack())}
+        onPickOnMap={() => (underWay ? navigation.goBack() : setEditing(undefined))}
+        onBack={() => (destination && !underWay ? setEditing(undefined) : navigation.goBack())}
       />
     );
   }
