@@ -55,6 +55,9 @@ test('acceptance 2 and 12: a 4.2 m bridge is red, announces itself, and gives it
 test('acceptance 3: a 4.5 m bridge is tight', async ({ page, demo }) => {
   const bridge = await openAt(page, demo, ({ clearanceM }) => clearanceM === 4.5);
   await expectMarker(page, bridge, 'tight-low_bridge');
+  await expect
+    .poll(() => rendered(page, 'hazard-labels'))
+    .toContainEqual(expect.objectContaining({ text: 'Tight • 4.5 m' }));
   await button(page, /4.5 m, Tight/).click();
   await expect(page.getByRole('dialog')).toContainText('20 cm to spare');
 });

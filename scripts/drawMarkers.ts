@@ -32,6 +32,7 @@ const drawings: Record<string, string> = {
     shape('M20 37C14 29 8 23 8 15a12 12 0 0 1 24 0c0 8-6 14-12 22z', ROUTE_COLOURS.casing) +
     icon('flag-checkered', '#fff', 15, 16),
   origin: shape('M13 20a7 7 0 1 0 14 0a7 7 0 1 0-14 0z', ROUTE_COLOURS.casing),
+  truck: `<circle cx="20" cy="20" r="19" fill="${ROUTE_COLOURS.core}" opacity=".25"/><circle cx="20" cy="20" r="9.5" fill="${ROUTE_COLOURS.core}" stroke="#fff" stroke-width="3"/>`,
   arrow:
     '<path d="M18 16l4 4-4 4" fill="none" stroke="#fff" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"/>',
 };

@@ -77,5 +77,7 @@ export async function serve(dataDir, env = {}, command = ['serve']) {
 
 /** A Jest test that needs the real files, and says so if it is skipped. */
 export function testWithRealData(name, body) {
-  return hasRealData ? test(name, body) : test.skip(`${name} (REAL_DATA_DIR holds no files)`, body);
+  const declare = hasRealData ? test : test.skip;
+  declare(name, body);
+  if (!hasRealData) console.warn(`Skipped, as REAL_DATA_DIR holds no files: ${name}`);
 }

@@ -22,9 +22,9 @@ afterAll(async () => {
   rmSync(dataDir, { recursive: true });
 });
 
-async function withServer(env, use) {
+async function withServer(env, work) {
   const server = await serve(dataDir, env);
-  await use(server).finally(server.stop);
+  await work(server).finally(server.stop);
 }
 
 test('rows and routes fit the schemas that the app reads them with', async () => {

@@ -9,7 +9,6 @@ import { Icon, type IconName } from '../shared/components';
 import { navigationRef } from '../shared/navigation';
 import { useIsDark } from '../shared/theme';
 import { navigationTheme, paperTheme } from '../shared/theme/libraryThemes';
-
 import { linking } from '../shared/device/linking';
 import { ErrorBoundary } from './ErrorBoundary';
 

@@ -1,6 +1,6 @@
 export { HazardMap } from './components/HazardMap';
 export { PinMenu } from './components/PinMenu';
-export { TruckDot } from './components/TruckDot';
+
 export { useCoverage } from './hooks/useCoverage';
 export { HazardListScreen } from './screens/HazardListScreen';
 export { MapScreen } from './screens/MapScreen';

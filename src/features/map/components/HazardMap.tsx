@@ -17,6 +17,7 @@ import { areaFor } from '../utils/areas';
 import { PIN_LAYERS, STRETCH_LAYERS, wordLayers } from '../utils/layers';
 import { RouteOverlay, type RouteOverlayProps } from './RouteOverlay';
 import { SpokenMarkers } from './SpokenMarkers';
+import { TruckDot } from './TruckDot';
 
 const CLUSTER_ZOOM_STEP = 2;
 
@@ -28,6 +29,7 @@ interface Props
   camera: RefObject<MapHandle | null>;
   /** While the camera follows the truck, views over the markers would only cost frames. */
   following?: boolean;
+  truckDot?: boolean;
 }
 
 /** The map with its hazards, docks and route, as every screen draws it. */
@@ -40,6 +42,7 @@ export function HazardMap({
   avoided,
   docks,
   following,
+  truckDot,
   children,
   ...canvas
 }: Props) {
@@ -84,6 +87,7 @@ export function HazardMap({
     <MapCanvas ref={camera} mapId={mapId} onViewChange={onViewChange} {...canvas}>
       <RouteOverlay route={route} choices={choices} onChoose={onChoose} />
       <Overlay id="stretches" data={features.stretches} layers={STRETCH_LAYERS} />
+      <TruckDot isShown={truckDot} />
       <Overlay id="labels" data={features.labels} layers={words.under} />
       <Overlay id="pins" data={features.pins} layers={PIN_LAYERS} onPress={onPin} />
       <Overlay id="counts" data={features.counts} layers={words.over} />

@@ -1,29 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Marker, ROUTE_COLOURS } from '../../../shared/map';
-import { RADIUS, SIGN } from '../../../shared/theme';
+import { useMemo } from 'react';
+import { Overlay, collection, pointFeature } from '../../../shared/map';
 import { useLocationStore } from '../../../store/locationStore';
+import { TRUCK_LAYERS } from '../utils/layers';
 
-export function TruckDot() {
-  const { t } = useTranslation();
-  const fix = useLocationStore(state => state.fix);
-  if (!fix) return null;
-  return (
-    <Marker at={fix}>
-      <View accessible role="img" aria-label={t('map.yourTruck')} style={styles.dot} />
-    </Marker>
-  );
+/** A layer and not a view, so that it can never cover a hazard. */
+export function TruckDot({ isShown }: { isShown?: boolean }) {
+  const fix = useLocationStore(state => (isShown ? state.fix : undefined));
+  const data = useMemo(() => collection(fix ? [pointFeature(fix, {})] : []), [fix]);
+  return <Overlay id="truck" data={data} layers={TRUCK_LAYERS} />;
 }
-
-const styles = StyleSheet.create({
-  dot: {
-    width: 22,
-    height: 22,
-    borderRadius: RADIUS.pill,
-    borderWidth: 3,
-    borderColor: SIGN.plate,
-    backgroundColor: ROUTE_COLOURS.core,
-    boxShadow: '0 0 0 8px rgba(30, 155, 255, 0.25)',
-    pointerEvents: 'none',
-  },
-});

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fill, IconButton, Notice, Row, Screen } from '../../../shared/components';
 import { useSize } from '../../../shared/hooks/useSize';
-import { NO_PADDING, canDrawMap, type CameraTarget, type MapHandle } from '../../../shared/map';
+import { canDrawMap, type CameraTarget, type MapHandle } from '../../../shared/map';
 import { goTo, type TabParams } from '../../../shared/navigation';
 import { MAX_CONTENT_WIDTH, SPACE } from '../../../shared/theme';
 import { useDockStore } from '../../../store/dockStore';
@@ -18,7 +18,6 @@ import { HazardList } from '../components/HazardList';
 import { HazardMap } from '../components/HazardMap';
 import { MapHeader } from '../components/MapHeader';
 import { PinMenu } from '../components/PinMenu';
-import { TruckDot } from '../components/TruckDot';
 import { useCoverage } from '../hooks/useCoverage';
 
 const [TRUCK_ZOOM, DOCK_ZOOM, FLY_MS] = [14, 16, 700];
@@ -77,9 +76,7 @@ export function MapScreen({ route: { params } }: BottomTabScreenProps<TabParams,
     (isOutside || (!position && coverage.east - coverage.west < SMALL_COVERAGE_DEG));
   return (
     <Fill>
-      <HazardMap camera={camera} docks route={route} clearance={NO_PADDING} onLongPress={setPin}>
-        <TruckDot />
-      </HazardMap>
+      <HazardMap camera={camera} docks route={route} truckDot onLongPress={setPin} />
       <View
         style={[
           styles.chrome,

@@ -85,6 +85,14 @@ export const ROUTE_LAYERS: OverlayLayer[] = [
   },
 ];
 
+export const TRUCK_LAYERS: OverlayLayer[] = [
+  {
+    id: 'truck-dot',
+    type: 'symbol',
+    layout: { 'icon-image': 'truck', 'icon-allow-overlap': true, 'icon-ignore-placement': true },
+  },
+];
+
 export const STRETCH_LAYERS: OverlayLayer[] = [
   {
     id: 'stretches',
@@ -114,6 +122,7 @@ export const PIN_LAYERS: OverlayLayer[] = [
     filter: ['has', 'status'],
     layout: {
       ...ALWAYS,
+      'icon-padding': 0,
       'icon-size': ['case', ['has', 'count'], 1.15, 1],
       'symbol-sort-key': ['get', 'severity'],
     },
@@ -122,7 +131,7 @@ export const PIN_LAYERS: OverlayLayer[] = [
 
 /** Words have a source of their own, so that missing glyphs cannot take the icons with them. */
 export function wordLayers(
-  { tones, text }: Colours,
+  { text }: Colours,
   dark: boolean,
 ): { under: OverlayLayer[]; over: OverlayLayer[] } {
   const font = {
@@ -131,13 +140,14 @@ export function wordLayers(
   };
   const halo = {
     'text-halo-color': BASEMAP_PALETTES[dark ? 'night' : 'day'].halo,
-    'text-halo-width': 2.2,
+    'text-halo-width': 3,
   };
   const below = {
     ...font,
     'text-size': 14,
     'text-anchor': 'top',
-    'text-offset': [0, 1.4] as [number, number],
+    'text-offset': [0, 1.65] as [number, number],
+    'text-padding': 0,
   } as const;
   const label = (id: string, isBlocked: boolean): OverlayLayer => ({
     id,
@@ -154,7 +164,7 @@ export function wordLayers(
       'symbol-sort-key': ['-', ['get', 'severity']],
       'text-allow-overlap': ['step', ['zoom'], false, STREET_ZOOM, isBlocked],
     },
-    paint: { ...halo, 'text-color': byStatus(status => tones[status].text) },
+    paint: { ...halo, 'text-color': text },
   });
   return {
     under: [
@@ -163,7 +173,7 @@ export function wordLayers(
         type: 'symbol',
         minzoom: 15,
         filter: ['has', 'dockId'],
-        layout: { ...below, 'text-size': 12 },
+        layout: { ...below, 'text-size': 12, 'text-offset': [0, 1.9] },
         paint: { ...halo, 'text-color': text },
       },
       label('hazard-labels', false),

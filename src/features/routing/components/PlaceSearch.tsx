@@ -72,7 +72,7 @@ export function PlaceSearch({ title, offersHere, onChoose, onPickOnMap, onBack }
         {words}
       </Text>
     );
-  const dockRow = (icon: IconName) => (dock: Dock) => (
+  const dockRow = (dock: Dock, icon: IconName = 'warehouse') => (
     <ListRow
       key={dock.id}
       icon={icon}
@@ -115,7 +115,7 @@ export function PlaceSearch({ title, offersHere, onChoose, onPickOnMap, onBack }
         {isTyping ? (
           <>
             {heading(t('common.tabs.Docks'), docks.length)}
-            {docks.map(dockRow('warehouse'))}
+            {docks.map(dock => dockRow(dock))}
             {heading(t('routing.addresses'), addresses.length)}
             {addresses.map(({ kind, ...place }) => placeRow(place, PLACE_ICONS[kind]))}
             {status === 'failed' && (
@@ -144,11 +144,11 @@ export function PlaceSearch({ title, offersHere, onChoose, onPickOnMap, onBack }
               onPress={onPickOnMap}
             />
             {heading(t('common.tabs.Favourites'), favourites.length)}
-            {favourites.map(saved => listed.get(saved.dockId) ?? saved.dock).map(dockRow('star'))}
+            {favourites.map(saved => dockRow(listed.get(saved.dockId) ?? saved.dock, 'star'))}
             {heading(t('routing.recent'), recent.length)}
             {recent.map(place => placeRow(place, 'history'))}
             {heading(t('common.tabs.Docks'), docks.length)}
-            {docks.map(dockRow('warehouse'))}
+            {docks.map(dock => dockRow(dock))}
           </>
         )}
       </ScrollView>

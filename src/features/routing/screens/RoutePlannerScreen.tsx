@@ -13,7 +13,7 @@ import { SPACE } from '../../../shared/theme';
 import { useLocationStore } from '../../../store/locationStore';
 import { isUnderWay, setTripEnds, useTripStore, type Waypoint } from '../../../store/tripStore';
 import { useRouteCheck } from '../../hazards';
-import { HazardMap, PinMenu, TruckDot, useCoverage } from '../../map';
+import { HazardMap, PinMenu, useCoverage } from '../../map';
 import { PlaceSearch } from '../components/PlaceSearch';
 import { PlannerStatus, RoutePreview } from '../components/RoutePreview';
 import { TripEnds, type End } from '../components/TripEnds';
@@ -111,10 +111,9 @@ export function RoutePlannerScreen({ navigation }: ScreenProps<'RoutePlanner'>) 
         onRoute={check?.hazards}
         avoided={choices[0]?.avoided?.hazards}
         clearance={clearance}
+        truckDot
         onLongPress={setPin}
-      >
-        <TruckDot />
-      </HazardMap>
+      />
       <View style={[styles.column, isWide && { width: SIDE_PANEL_WIDTH, marginLeft: insets.left }]}>
         <View onLayout={onTopLayout} style={[styles.top, { paddingTop: insets.top + SPACE.sm }]}>
           <TripEnds canStartHere={canStartHere} onEdit={setEditing} onBack={navigation.goBack} />
