@@ -105,4 +105,5 @@ test('real docks are found through two typing mistakes', async ({ page, sydney }
     .filter(name => /loading dock/i.test(name));
   expect(bays.length).toBeGreaterThan(4);
   expect(new Set(bays).size).toBe(bays.length);
+  expect(bays.filter(name => name.startsWith('Unnamed'))).toEqual([]);
 });

@@ -110,7 +110,7 @@ test('every native library autolinks on both platforms', () => {
     ['react-native-shared-group-preferences'],
     'au.trucknav.app',
   ]);
-}, 180_000);
+});
 
 test('codegen runs for both platforms', () => {
   const out = scratchDir();
@@ -125,4 +125,4 @@ test('codegen runs for both platforms', () => {
   ]);
   expect(globSync('**/*rnmapbox*', { cwd: out }).length).toBeGreaterThan(1);
   rmSync(out, { recursive: true });
-}, 180_000);
+});

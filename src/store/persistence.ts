@@ -36,13 +36,17 @@ export function createSaved<State extends object>(
   const savedPart = (state: State) =>
     Object.fromEntries(fields.map(field => [field, state[field]]));
 
+  let wasRead = false;
   async function load() {
     const text = await AsyncStorage.getItem(name);
+    wasRead = true;
     if (text) store.setState((JSON.parse(text) as { state: Partial<State> }).state);
   }
   function saveChanges() {
     store.subscribe((state, previous) => {
       if (shallow(savedPart(state), savedPart(previous))) return;
+      // Saving over what could not be read would lose it for good.
+      if (!wasRead) return;
       AsyncStorage.setItem(name, JSON.stringify({ version, state: savedPart(state) })).then(
         () => noteOutcome(name, true),
         () => noteOutcome(name, false),

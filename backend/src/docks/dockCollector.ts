@@ -20,7 +20,7 @@ const ADJACENT_BAYS_M = 20;
 const SAME_SITE_M = 60;
 const AT_BUILDING_M = 12;
 const BUILDING_REACH_M = 200;
-const STREET_WITHIN_M = 150;
+const STREET_WITHIN_M = 500;
 
 interface Site extends LatLng {
   element: string;

@@ -7,7 +7,7 @@ import { START, T0 } from '../../../core/test/drawnRoute';
 import { SEMI } from '../../../core/test/fixtures';
 import { http } from '../../shared/api/client';
 import { requestLocation, useLocationStore } from '../../store/locationStore';
-import { useStorageFaults, whenStoresLoaded } from '../../store/persistence';
+import { createSaved, useStorageFaults, whenStoresLoaded } from '../../store/persistence';
 import { useProfileStore } from '../../store/profileStore';
 import { startServices } from '../services';
 
@@ -81,6 +81,18 @@ test('in the background only large moves are watched, and permission is followed
   await changeAppState('active');
   reportPosition(START);
   expect(useLocationStore.getState().permission).toBe('granted');
+});
+
+test('what could not be read is never saved over', async () => {
+  await AsyncStorage.setItem('notes', JSON.stringify({ version: 1, state: { notes: ['kept'] } }));
+  jest.spyOn(AsyncStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
+  const store = createSaved({ notes: [] }, { name: 'notes', version: 1, fields: ['notes'] });
+  await whenStoresLoaded();
+  store.setState({ notes: ['new'] });
+  await pass(0);
+  expect(await AsyncStorage.getItem('notes')).toContain('kept');
+  expect(useStorageFaults.getState().unsaved).toEqual(['notes']);
+  useStorageFaults.setState({ unsaved: [] });
 });
 
 test('a failed save is reported until one succeeds', async () => {

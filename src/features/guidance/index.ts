@@ -1,4 +1,4 @@
-export { RoadWarning } from './components/Alerts';
+export { RoadWarning } from './components/RoadWarning';
 export { ResumePrompt } from './components/ResumePrompt';
 export { NavigationScreen } from './screens/NavigationScreen';
 export { startGuidance, startRoadWatch } from './utils/services';

@@ -1,40 +1,15 @@
-import { ALERTS, SEVERITY, classify } from '@truck-nav/core';
+import { ALERTS, SEVERITY } from '@truck-nav/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '../../../shared/components';
 import { nameWithLimit } from '../../../shared/format';
-import { MAX_CONTENT_WIDTH, SPACE } from '../../../shared/theme';
 import { useGuidanceStore } from '../../../store/guidanceStore';
-import { currentTruck } from '../../../store/profileStore';
 import { useTripStore } from '../../../store/tripStore';
 import { LocationNotice } from '../../truck';
 import { isAhead, unconfirmed } from '../utils/unconfirmed';
 import { HazardCard } from './HazardCard';
+import { WarningCard } from './RoadWarning';
 
 const SHOWN_WITHIN_M = 2 * ALERTS.firstM;
-
-function WarningCard() {
-  const warning = useGuidanceStore(state => state.warning);
-  return warning ? (
-    <HazardCard
-      {...warning}
-      classification={classify(warning.hazard, currentTruck(), Date.now())}
-    />
-  ) : null;
-}
-
-/** Over any screen, for a truck that is moving with no route. */
-export function RoadWarning() {
-  const { top } = useSafeAreaInsets();
-  const isShown = useGuidanceStore(state => state.warning !== undefined && !state.live);
-  if (!isShown) return null;
-  return (
-    <View role="alert" style={[styles.floating, { top: top + SPACE.sm }]}>
-      <WarningCard />
-    </View>
-  );
-}
 
 /** What the driver must know now, under the turn panel. */
 export function Alerts() {
@@ -82,7 +57,3 @@ export function Alerts() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { position: 'absolute', left: SPACE.sm, right: SPACE.sm, maxWidth: MAX_CONTENT_WIDTH },
-});

@@ -1,62 +1,16 @@
 import type { Route } from '@truck-nav/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Chip, ChipBar, Panel, Row, Tag, Text, Wrap } from '../../../shared/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, Row, Text, Wrap } from '../../../shared/components';
 import { formatDistance, formatDuration, formatTimeAt } from '../../../shared/format';
-import { RADIUS, SPACE, themedStyles } from '../../../shared/theme';
 import { useGuidanceStore } from '../../../store/guidanceStore';
 import { useTruck } from '../../../store/profileStore';
 import { useSyncStore } from '../../../store/syncStore';
 import { endTrip } from '../../../store/tripStore';
 import { truckSize } from '../../truck';
-import { missTurn } from '../utils/previewDrive';
-
-const PACES = [1, 2, 4, 8];
-
-export function SpeedRing() {
-  const { t } = useTranslation();
-  const value = useGuidanceStore(({ live, pace }) =>
-    Math.round(((live?.state.progress.fix?.speedMps ?? 0) * 3.6) / pace),
-  );
-  return (
-    <Panel
-      accessible
-      role="img"
-      aria-label={t('guidance.speed', { value })}
-      style={useStyles().ring}
-    >
-      <Text variant="title" maxScale={1}>
-        {value}
-      </Text>
-      <Text variant="small" muted maxScale={1} style={useStyles().unit}>
-        {t('guidance.kmh')}
-      </Text>
-    </Panel>
-  );
-}
-
-export function PreviewControls() {
-  const { t } = useTranslation();
-  const pace = useGuidanceStore(state => state.pace);
-  return (
-    <ChipBar>
-      <View style={useStyles().mark}>
-        <Tag solid tone="info" icon="flask" text={t('guidance.simulation')} />
-      </View>
-      <Chip
-        label={t('guidance.pace', { pace })}
-        onPress={() =>
-          useGuidanceStore.setState({ pace: PACES[(PACES.indexOf(pace) + 1) % PACES.length] })
-        }
-      />
-      <Chip label={t('guidance.missTurn')} onPress={missTurn} />
-    </ChipBar>
-  );
-}
 
 export function TripFigures({ route }: { route: Route }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const live = useGuidanceStore(state => state.live);
   const size = truckSize(useTruck());
   const isDemo = useSyncStore(state => state.dataSet?.demo);
@@ -99,21 +53,9 @@ export function TripFigures({ route }: { route: Route }) {
   );
 }
 
-const useStyles = themedStyles(colours => ({
-  ring: {
-    width: 68,
-    height: 68,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    borderWidth: 3,
-    borderColor: colours.accent,
-    pointerEvents: 'none',
-  },
-  unit: { marginTop: -SPACE.xs },
-  mark: { justifyContent: 'center' },
+const styles = StyleSheet.create({
   figures: { justifyContent: 'space-around' },
   figure: { alignItems: 'center' },
   size: { flex: 1 },
   end: { minWidth: 96 },
-}));
+});
