@@ -58,6 +58,10 @@ const enclave = atlas.draw('A---B---C---D', {
   BC: { hgv: 'destination' },
   CD: { highway: 'service' },
 });
+const liftedLoad = loop(
+  { maxweight: '5', 'maxweight:conditional': 'none @ (06:00-18:00)' },
+  { maxheight: '3.5' },
+);
 const block = atlas.draw(`\nA-B-x-C-D\n  F---G`, { ABxCD: {}, CGFB: {} });
 const ferry = atlas.draw('A-B-----C-D', {
   AB: {},
@@ -168,6 +172,13 @@ test("the origin's heading is respected, by a loop and not a U-turn", async () =
   const { passes, instructions } = await plan(block, 'xA', { headingDeg: 90 });
   expect(passes).toBe('ABCFGx');
   expect(instructions.map(step => step.maneuver)).not.toContain('uturn');
+});
+
+test('a load limit that is lifted by day is the way round a low bridge, by day only', async () => {
+  const at = async time =>
+    (await plan(liftedLoad, 'AE', { departAt: `2030-01-09T${time}:00+11:00` })).blockedHazardIds
+      .length;
+  expect([await at('12:00'), await at('22:00')]).toEqual([0, 1]);
 });
 
 test('a ferry is taken only where no road connects', async () => {

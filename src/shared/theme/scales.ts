@@ -5,6 +5,9 @@ export const TARGET = { normal: 48, driving: 56 } as const;
 /** Panels and forms stop growing here on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 560;
 
+/** In landscape, panels stand in a column this wide beside the map. */
+export const SIDE_PANEL_WIDTH = 370;
+
 // Each weight is a family of its own, named as its file is, which both platforms resolve alike.
 export const FONT = {
   regular: 'Overpass-Regular',

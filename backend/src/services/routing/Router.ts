@@ -1,4 +1,12 @@
-import type { HazardIndex, NoRouteCode, Route, RouteRequest } from '@truck-nav/core';
+import {
+  boundsOf,
+  hasCurfew,
+  padBounds,
+  type HazardIndex,
+  type NoRouteCode,
+  type Route,
+  type RouteRequest,
+} from '@truck-nav/core';
 import type { Roads } from '../../db/Roads';
 import type { Engine, Path, PathRequest } from '../../engine/Engine';
 import { ApiError } from '../../errors';
@@ -20,6 +28,8 @@ const FALLBACKS: Partial<PathRequest>[] = [
   { moveEnds: true },
   { moveEnds: true, ferries: true },
 ];
+
+const DETOUR_REACH_M = 1000;
 
 const isForbidden = ({ objection }: Offence) =>
   objection === 'blocked' || objection === 'through_local';
@@ -59,8 +69,9 @@ export class Router {
       const sized = await searchPaths(this.engine, { ...base, truck: request }, judge);
       if (sized && !sized.offences.some(isForbidden)) return sized;
       // Ignoring sizes opens only limited roads. That can beat one bad hazard only by meeting none,
-      // which happens where the engine closes a road that local access allows.
+      // which happens where the engine closes a road whose load limit has an exception.
       const isNearlyClear = sized && offendingIds(sized, 'blocked', 'through_local').length <= 1;
+      if (isNearlyClear && !this.hasLiftedLimitNear(sized)) return sized;
       const start = isNearlyClear
         ? { closed: [...sized.closed, ...sized.offences].filter(isForbidden), allOrNothing: true }
         : {};
@@ -72,6 +83,17 @@ export class Router {
     if (!(await this.engine.hasRoadNear(destination)))
       throw noRoute('no_road_near_destination', 'There is no road near the destination');
     throw noRoute('no_road_between', 'No road connects the origin and the destination');
+  }
+
+  private hasLiftedLimitNear({ route }: Found): boolean {
+    const around = [
+      ...this.hazards.touching(padBounds(boundsOf(route.path.polyline), DETOUR_REACH_M)),
+    ];
+    return around.some(
+      hazard =>
+        hazard.massLimitT !== undefined &&
+        (hazard.exemption === 'local_access' || hasCurfew(hazard)),
+    );
   }
 
   /** A yard behind a local-access street has no other way in, so using that street is local access. */

@@ -7,7 +7,7 @@ import { useBackButton } from '../../../shared/device/backButton';
 import { useSize } from '../../../shared/hooks/useSize';
 import { Marker, NO_PADDING, canDrawMap } from '../../../shared/map';
 import { goTo } from '../../../shared/navigation';
-import { SPACE, TARGET } from '../../../shared/theme';
+import { SIDE_PANEL_WIDTH, SPACE, TARGET } from '../../../shared/theme';
 import { useGuidanceStore } from '../../../store/guidanceStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { isUnderWay, useTripStore } from '../../../store/tripStore';
@@ -22,7 +22,6 @@ import { TruckArrow } from '../components/TruckArrow';
 import { TurnPanel } from '../components/TurnPanel';
 import { useFollowCamera } from '../hooks/useFollowCamera';
 
-const SIDE_PANEL_WIDTH = 350;
 const BUTTON_ROW_HEIGHT = TARGET.driving + SPACE.xl;
 const CONTROLS_HEIGHT = BUTTON_ROW_HEIGHT + 2 * (TARGET.driving + SPACE.sm);
 
@@ -84,6 +83,11 @@ export function NavigationScreen() {
       </HazardMap>
       {isLocked && canDrawMap && <TruckArrow at={truckAt} turnDeg={freeAim?.courseDeg} />}
       <View style={[styles.open, clearance]}>
+        {isWide && (
+          <View style={styles.wideAlerts}>
+            <Alerts />
+          </View>
+        )}
         <View style={styles.side}>
           <Timeline room={room} />
         </View>
@@ -134,7 +138,7 @@ export function NavigationScreen() {
           ) : (
             <TurnPanel />
           )}
-          <Alerts />
+          {!isWide && <Alerts />}
         </View>
         <Panel
           onLayout={onBottomLayout}
@@ -169,6 +173,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     padding: SPACE.sm,
     justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  wideAlerts: {
+    position: 'absolute',
+    top: SPACE.sm,
+    left: 0,
+    width: '80%',
+    maxWidth: 320,
+    gap: 6,
     pointerEvents: 'box-none',
   },
   side: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, pointerEvents: 'none' },

@@ -65,7 +65,7 @@ export function HazardDetail({ hazard, passesAtMs }: { hazard: Hazard; passesAtM
       <Wrap gap={SPACE.md}>
         <View style={[styles.verdict, { flexBasis: VERDICT_WIDTH * useTextScale() }]}>
           <StatusBadge status={status} solid />
-          <Text variant="title" colour={tones[status].text}>
+          <Text variant="title" maxScale={1.5} colour={tones[status].text}>
             {reasonText(hazard, classification)}
           </Text>
         </View>

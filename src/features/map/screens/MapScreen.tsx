@@ -2,13 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { AUSTRALIA, type LatLng } from '@truck-nav/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Fill, IconButton, Notice, Row, Screen } from '../../../shared/components';
 import { useSize } from '../../../shared/hooks/useSize';
 import { canDrawMap, type CameraTarget, type MapHandle } from '../../../shared/map';
 import { goTo, type TabParams } from '../../../shared/navigation';
-import { MAX_CONTENT_WIDTH, SPACE } from '../../../shared/theme';
+import { MAX_CONTENT_WIDTH, SIDE_PANEL_WIDTH, SPACE } from '../../../shared/theme';
 import { useDockStore } from '../../../store/dockStore';
 import { useLocationStore, useRoughPosition } from '../../../store/locationStore';
 import { useSettingsStore } from '../../../store/settingsStore';
@@ -50,12 +50,16 @@ export function MapScreen({ route: { params } }: BottomTabScreenProps<TabParams,
   const hasPosition = position !== undefined;
   // The saved position may be hours old, so the first real fix moves the map again.
   const hasFix = useLocationStore(state => state.fix !== undefined);
+  const window = useWindowDimensions();
+  const isWide = window.width > window.height;
   const isLaidOut = header.height > 0;
 
   const show = (target: CameraTarget, durationMs = FLY_MS) =>
     camera.current?.move(target, {
       durationMs,
-      padding: { top: header.height + insets.top, bottom: 80, left: SPACE.sm, right: SPACE.sm },
+      padding: isWide
+        ? { top: SPACE.sm, bottom: SPACE.sm, left: header.width + insets.left, right: SPACE.sm }
+        : { top: header.height + insets.top, bottom: 80, left: SPACE.sm, right: SPACE.sm },
     });
   const showTruck = (durationMs?: number) =>
     position &&
@@ -83,7 +87,7 @@ export function MapScreen({ route: { params } }: BottomTabScreenProps<TabParams,
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        <View onLayout={onHeaderLayout} style={styles.header}>
+        <View onLayout={onHeaderLayout} style={[styles.header, isWide && styles.beside]}>
           <MapHeader />
         </View>
         <View style={styles.footer}>
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     pointerEvents: 'box-none',
   },
+  beside: { maxWidth: SIDE_PANEL_WIDTH },
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,

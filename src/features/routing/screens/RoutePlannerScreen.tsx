@@ -9,7 +9,7 @@ import { useTextScale } from '../../../shared/device/textScale';
 import { useSize } from '../../../shared/hooks/useSize';
 import { NO_PADDING, canDrawMap, type MapHandle } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation';
-import { SPACE } from '../../../shared/theme';
+import { SIDE_PANEL_WIDTH, SPACE } from '../../../shared/theme';
 import { useLocationStore } from '../../../store/locationStore';
 import { isUnderWay, setTripEnds, useTripStore, type Waypoint } from '../../../store/tripStore';
 import { useRouteCheck } from '../../hazards';
@@ -20,7 +20,6 @@ import { TripEnds, type End } from '../components/TripEnds';
 import { TripOptions } from '../components/TripOptions';
 import { usePlanner } from '../hooks/usePlanner';
 
-const SIDE_PANEL_WIDTH = 380;
 const PANEL_SHARE = 0.44;
 const FIT_MARGIN = 36;
 
