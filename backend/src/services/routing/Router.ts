@@ -3,6 +3,7 @@ import {
   hasCurfew,
   padBounds,
   type HazardIndex,
+  type LatLng,
   type NoRouteCode,
   type Route,
   type RouteRequest,
@@ -85,14 +86,16 @@ export class Router {
     throw noRoute('no_road_between', 'No road connects the origin and the destination');
   }
 
-  private hasLiftedLimitNear({ route }: Found): boolean {
-    const around = [
-      ...this.hazards.touching(padBounds(boundsOf(route.path.polyline), DETOUR_REACH_M)),
-    ];
-    return around.some(
-      hazard =>
-        hazard.massLimitT !== undefined &&
-        (hazard.exemption === 'local_access' || hasCurfew(hazard)),
+  /** Local access counts only at a trip's ends. A limit that lifts by the hour could lie on any detour. */
+  private hasLiftedLimitNear({ route: { path }, asked }: Found): boolean {
+    const loadLimits = (points: LatLng[]) =>
+      [...this.hazards.touching(padBounds(boundsOf(points), DETOUR_REACH_M))].filter(
+        hazard => hazard.massLimitT,
+      );
+    const atEnds = [asked.origin, asked.destination].flatMap(end => loadLimits([end]));
+    return (
+      atEnds.some(({ exemption }) => exemption === 'local_access') ||
+      loadLimits(path.polyline).some(hasCurfew)
     );
   }
 
