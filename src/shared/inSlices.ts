@@ -1,4 +1,4 @@
-const SLICE_MS = 12;
+const SLICE_MS = 8;
 
 export const nextTurn = (): Promise<void> => new Promise(resolve => setTimeout(resolve, 0));
 

@@ -62,8 +62,9 @@ export class Cache {
     for (const shard of near
       ? [...shards].sort((a, b) => gapM(a.bounds, near) - gapM(b.bounds, near))
       : shards) {
-      yield (await this.readPart<Row>(shard)).filter(({ id }) => !changed.has(id));
+      const rows = (await this.readPart<Row>(shard)).filter(({ id }) => !changed.has(id));
       await nextTurn();
+      yield rows;
     }
   }
 

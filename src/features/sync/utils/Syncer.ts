@@ -7,6 +7,7 @@ import {
   type LatLng,
 } from '@truck-nav/core';
 import { callApi } from '../../../shared/api/client';
+import { nextTurn } from '../../../shared/inSlices';
 import { useSyncStore } from '../../../store/syncStore';
 import { fetchChanges, type Changes } from '../api/fetchChanges';
 import type { Cache, Manifest, TableManifest } from './Cache';
@@ -54,6 +55,7 @@ export class Syncer {
     const docks: Dock[] = [];
     for await (const rows of this.cache.readRows<Dock>(manifest.docks)) docks.push(...rows);
     await liveDocks.apply(docks, true);
+    await nextTurn();
     this.manifest = manifest;
     markCache('whole');
   }

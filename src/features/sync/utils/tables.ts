@@ -1,5 +1,5 @@
 import { HazardIndex, type Dock, type Hazard } from '@truck-nav/core';
-import { inSlices } from '../../../shared/inSlices';
+import { inSlices, nextTurn } from '../../../shared/inSlices';
 import { useDockStore } from '../../../store/dockStore';
 import { useHazardStore } from '../../../store/hazardStore';
 
@@ -23,6 +23,8 @@ export const liveHazards: LiveTable<Hazard> = {
       rows.length > 0 && (cache !== 'loading' || Date.now() - redrawnAtMs > REDRAW_EVERY_MS);
     if (!whole && !isRedrawDue) return;
     redrawnAtMs = Date.now();
+    // Redrawing is work too, so it gets a turn of its own.
+    if (cache === 'loading') await nextTurn();
     useHazardStore.setState(({ revision }) => ({ index, revision: revision + 1 }));
   },
   rows: () => useHazardStore.getState().index.all(),
