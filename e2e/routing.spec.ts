@@ -1,5 +1,6 @@
+import { projectOnLine } from '@truck-nav/core';
 import { openApp } from './support/app';
-import { expectMarker, lookAt, rendered } from './support/map';
+import { expectMarker, lookAt, onMap, rendered } from './support/map';
 import {
   NORTH_OF_RAILWAY,
   TOWN_CENTRE,
@@ -154,4 +155,35 @@ test('with location denied, both ends can be picked on the map and Start is disa
   await expect(chosenCard(page)).toBeVisible();
   await expect(button(page, /^Start$/)).toBeDisabled();
   await expect(button(page, /^Navigation needs your location/)).toBeVisible();
+});
+
+test('an alternative can be chosen on the map', async ({ page, demo }) => {
+  await openApp(page, demo, { at: TOWN_CENTRE });
+  const reply = page.waitForResponse('**/route');
+  await planTo(page, '66 melaleuca', /^66 Melaleuca/);
+  const {
+    polyline,
+    alternatives: [other],
+  } = await (await reply).json();
+  const [{ lat, lng }] = other.polyline.toSorted(
+    (a, b) => projectOnLine(b, polyline).offM - projectOnLine(a, polyline).offM,
+  );
+  await expect(async () => {
+    const { x, y } = await onMap(page, (map, point) => map.project(point), [lng, lat]);
+    await page.mouse.click(x, y);
+    await expect(page.getByRole('radio').nth(1)).toBeChecked({ timeout: 2000 });
+  }).toPass();
+});
+
+test('leaving later plans for that time', async ({ page, demo }) => {
+  await page.clock.setFixedTime(new Date('2027-01-06T10:05:00+11:00'));
+  await openApp(page, demo, { at: TOWN_CENTRE });
+  await planTo(page, NORTH_OF_RAILWAY);
+  await button(page, 'Leave now').click();
+  await page.getByRole('checkbox', { name: 'Thu 7' }).click();
+  await button(page, 'An hour later').click();
+  const asked = page.waitForRequest('**/route');
+  await button(page, 'Set time').click();
+  expect((await asked).postDataJSON().departAt).toBe('2027-01-07T00:15:00.000Z');
+  await expect(chosenCard(page)).toContainText(/arrive Thu 11:\d\d am/);
 });
