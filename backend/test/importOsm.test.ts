@@ -1,7 +1,7 @@
 import { execFile, spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -136,6 +136,16 @@ test('a region is downloaded and checked against its checksum', async () => {
   expect(asked).toContain('/australia-oceania/australia-latest.osm.pbf');
   expect(corrupt.stderr).toContain('checksum does not match');
   expect(whole.stdout).toContain('Hazards: 2 added');
+});
+
+test('start falls back to the demo town after a first import that never finished', async () => {
+  const unfinished = join(scratch, 'unfinished');
+  tryCli('import', 'osm', join(scratch, 'absent.osm'), '--data', unfinished);
+  mkdirSync(join(unfinished, 'maps', 'leftover'));
+  const server = await serve(unfinished, {}, ['start', '--demo-data', join(scratch, 'demo')]);
+  const { body } = await server.get('/health');
+  await server.stop();
+  expect(body.demo).toBe(true);
 });
 
 test('an unsupported platform is told so', () => {

@@ -1,6 +1,5 @@
 import { Command } from 'commander';
-import { existsSync, readdirSync } from 'node:fs';
-import { mapsDir } from '../data/paths';
+import { Catalogue } from '../db/Catalogue';
 import { importDemoTown } from '../demo/importDemoTown';
 import { runOsmImport } from './import';
 import { serve, withServeOptions, type ServeOptions } from './serve';
@@ -12,9 +11,7 @@ export const startCommand = withServeOptions(new Command('start'))
   .action(
     async ({ osm, demoData, ...options }: ServeOptions & { osm?: string[]; demoData: string }) => {
       if (osm) await runOsmImport(osm, options);
-      const hasMap =
-        existsSync(mapsDir(options.data)) && readdirSync(mapsDir(options.data)).length > 0;
-      if (hasMap) return serve(options);
+      if (await Catalogue.holdsMap(options.data)) return serve(options);
       console.log('No map has been imported, so this is the demo town.');
       await importDemoTown(demoData);
       return serve({ ...options, data: demoData });

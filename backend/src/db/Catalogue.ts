@@ -52,6 +52,14 @@ export class Catalogue {
     return new Catalogue(db);
   }
 
+  /** Files left by an import that never finished do not count. */
+  static async holdsMap(dataDir: string): Promise<boolean> {
+    return (
+      existsSync(join(dataDir, FILE_NAME)) &&
+      Catalogue.snapshot(dataDir, async ({ map }) => map !== undefined)
+    );
+  }
+
   /** Reads one revision on a connection of its own, for as long as `read` takes. */
   static async snapshot<Result>(
     dataDir: string,
