@@ -26,6 +26,12 @@ export const useLocationStore = createSaved<LocationState>(
 export const useRoughPosition = (): LatLng | undefined =>
   useLocationStore(state => (state.permission === 'granted' ? state.lastKnown : undefined));
 
+/** The best that is known of where the truck is. */
+export function truckPosition(): LatLng | undefined {
+  const { fix, lastKnown } = useLocationStore.getState();
+  return fix ?? lastKnown;
+}
+
 /** Every fix enters here, from the device or from a preview drive. */
 export function receiveFix(fix: Fix, { simulated = false } = {}): void {
   if (simulated) return useLocationStore.setState({ fix });

@@ -2,12 +2,14 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../errors';
 import { MAX_BODY_BYTES } from './limits';
 
+export const NOT_FOUND = new ApiError(404, 'not_found', 'Nothing is served at this path');
+
 function asApiError(error: FastifyError | ApiError): ApiError | undefined {
   if (error instanceof ApiError) return error;
   const status = error.statusCode ?? 500;
   if (status === 413)
     return new ApiError(413, 'too_large', `The body is over ${MAX_BODY_BYTES} bytes`);
-  if (status === 404) return new ApiError(404, 'not_found', 'Nothing is served at this path');
+  if (status === 404) return NOT_FOUND;
   return status < 500 ? new ApiError(status, 'bad_request', error.message) : undefined;
 }
 

@@ -7,8 +7,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { join } from 'node:path';
 import { version } from '../../package.json';
 import type { LiveData } from '../data/LiveData';
-import { ApiError } from '../errors';
-import { sendError } from './errorReplies';
+import { NOT_FOUND, sendError } from './errorReplies';
 import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS, limitRate } from './limits';
 import { geocodeRoutes } from './routes/geocode';
 import { healthRoutes } from './routes/health';
@@ -34,9 +33,7 @@ export async function buildServer(
   // Reply schemas describe the API. Parsing a long route again on its way out would double its cost.
   server.setSerializerCompiler(() => JSON.stringify);
   server.setErrorHandler(sendError);
-  server.setNotFoundHandler((request, reply) =>
-    sendError(new ApiError(404, 'not_found', 'Nothing is served at this path'), request, reply),
-  );
+  server.setNotFoundHandler((request, reply) => sendError(NOT_FOUND, request, reply));
   server.addHook(
     'onRequest',
     async (_request, reply) =>

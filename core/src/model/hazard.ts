@@ -63,6 +63,11 @@ export const hazardSchema = z.object({
 });
 export type Hazard = z.infer<typeof hazardSchema>;
 
+/** The phone's copy replaces one from a route only when it is strictly later. */
+export function newerCopy(shown: Hazard, cached?: Hazard): Hazard {
+  return cached && Date.parse(cached.updatedAt) > Date.parse(shown.updatedAt) ? cached : shown;
+}
+
 export function isOverhead({ type }: Pick<Hazard, 'type'>): boolean {
   return type === 'low_bridge' || type === 'overhead_wire';
 }

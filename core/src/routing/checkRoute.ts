@@ -1,6 +1,6 @@
 import { SEVERITY, classify, hasCurfew, type Classification, type HazardIndex } from '../hazards';
 import { MS_PER_MINUTE } from '../hours';
-import type { Hazard, Route, RouteHazard, Truck } from '../model';
+import { newerCopy, type Hazard, type Route, type RouteHazard, type Truck } from '../model';
 import type { MeasuredRoute } from './MeasuredRoute';
 import { scanRoute } from './scanRoute';
 
@@ -60,9 +60,9 @@ export function hazardsAlong(route: MeasuredRoute<Route>, cache: HazardIndex): R
   }
   return [...found.values()]
     .map(sent => {
-      const cached = cache.get(sent.id);
-      if (!cached || Date.parse(cached.updatedAt) <= Date.parse(sent.updatedAt)) return sent;
-      return { ...cached, alongM: sent.alongM, endM: sent.endM, turnOffM: sent.turnOffM };
+      const newest = newerCopy(sent, cache.get(sent.id));
+      if (newest === sent) return sent;
+      return { ...newest, alongM: sent.alongM, endM: sent.endM, turnOffM: sent.turnOffM };
     })
     .sort((a, b) => a.alongM - b.alongM);
 }

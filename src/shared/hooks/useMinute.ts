@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '@truck-nav/core';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-const thisMinute = (): number => Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
+export const thisMinute = (): number => Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 
 function subscribe(notify: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE, blockedAhead, classify, type Fix } from '@truck-nav/core';
 import { AppState } from 'react-native';
+import { thisMinute } from '../../../shared/hooks/useMinute';
 import { useGuidanceStore } from '../../../store/guidanceStore';
 import { useHazardStore } from '../../../store/hazardStore';
 import { useLocationStore } from '../../../store/locationStore';
@@ -39,7 +40,7 @@ export function startRoadWatch(): () => void {
     const { profile } = useProfileStore.getState();
     const { live, warning: shown } = useGuidanceStore.getState();
     const isWatching = live ? live.state.phase !== 'on_route' : AppState.currentState === 'active';
-    const minuteMs = Date.now() - (Date.now() % MS_PER_MINUTE);
+    const minuteMs = thisMinute();
     const warning =
       fix && profile && isWatching
         ? blockedAhead(fix, useHazardStore.getState().index, profile, minuteMs)

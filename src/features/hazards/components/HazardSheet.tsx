@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { Hazard } from '@truck-nav/core';
+import { newerCopy, type Hazard } from '@truck-nav/core';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
@@ -81,8 +81,7 @@ export function HazardSheet() {
   const { hazard, passesAtMs } = useSelectionStore();
   const cached = useHazardStore(({ index }) => hazard && index.get(hazard.id));
   if (!hazard) return null;
-  const newest =
-    cached && Date.parse(cached.updatedAt) > Date.parse(hazard.updatedAt) ? cached : hazard;
+  const newest = newerCopy(hazard, cached);
   return <OpenSheet key={hazard.id} hazard={newest} passesAtMs={passesAtMs} />;
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fill, Icon, IconButton, Panel, Row, Text, Touchable } from '../../../shared/components';
 import { RADIUS, SPACE, TARGET, themedStyles, useColours } from '../../../shared/theme';
-import { useLocationStore } from '../../../store/locationStore';
+import { truckPosition } from '../../../store/locationStore';
 import { setTripEnds, useTripStore } from '../../../store/tripStore';
 
 export type End = 'origin' | 'destination';
@@ -22,8 +22,7 @@ export function TripEnds({
   const { origin, destination } = useTripStore();
 
   function swap() {
-    const { fix, lastKnown } = useLocationStore.getState();
-    const here = canStartHere ? (fix ?? lastKnown) : undefined;
+    const here = canStartHere ? truckPosition() : undefined;
     setTripEnds({
       origin: destination,
       destination:

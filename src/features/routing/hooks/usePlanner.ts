@@ -1,7 +1,7 @@
 import { NO_ROUTE_CODES } from '@truck-nav/core';
 import { useEffect, useState } from 'react';
 import { refusalCode } from '../../../shared/api/client';
-import { useLocationStore, useRoughPosition } from '../../../store/locationStore';
+import { truckPosition, useLocationStore, useRoughPosition } from '../../../store/locationStore';
 import { useTruck } from '../../../store/profileStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { isUnderWay, useTripStore, type Waypoint } from '../../../store/tripStore';
@@ -29,8 +29,8 @@ export function usePlanner() {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    const { fix, lastKnown } = useLocationStore.getState();
-    const from = origin ?? (canStartHere ? (fix ?? lastKnown) : undefined);
+    const { fix } = useLocationStore.getState();
+    const from = origin ?? (canStartHere ? truckPosition() : undefined);
     if (!from || !destination || underWay) return;
     const request = new AbortController();
     const settle = (outcome: Partial<ReturnType<typeof useTripStore.getState>>) => {
